@@ -1,0 +1,5 @@
+export interface Toast {
+  tone: 'success' | 'info' | 'warning' | 'critical';
+  title: string;
+  message?: string;
+}

@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { NearbyDevice } from '../../Models/Bluetooth';
+import type { TransportErrorCode } from '../../Models/Connection';
+
+export type ScanProgress =
+  /** No scan has run, or the last one was interrupted. */
+  | { status: 'idle' }
+  | { status: 'scanning' }
+  | { status: 'completed' }
+  | { status: 'failed'; errorCode: TransportErrorCode };
+
+interface ScanState {
+  progress: ScanProgress;
+  /** Every monitor seen by the latest scan, remembered or not, in display order. */
+  devices: NearbyDevice[];
+}
+
+const initialState: ScanState = { progress: { status: 'idle' }, devices: [] };
+
+const slice = createSlice({
+  name: 'scan',
+  initialState,
+  reducers: {
+    scanStarted: () => ({ progress: { status: 'scanning' }, devices: [] }),
+    scanResultsChanged(state, action: PayloadAction<NearbyDevice[]>) {
+      state.devices = action.payload;
+    },
+    scanEnded(state, action: PayloadAction<ScanProgress>) {
+      state.progress = action.payload;
+    },
+  },
+});
+
+export const { scanStarted, scanResultsChanged, scanEnded } = slice.actions;
+export const scanReducer = slice.reducer;

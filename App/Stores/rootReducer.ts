@@ -1,0 +1,25 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { appSettingsReducer } from './AppSettings/slice';
+import { bluetoothReducer } from './Bluetooth/slice';
+import { configReducer } from './Config/slice';
+import { connectionReducer } from './Connection/slice';
+import { knownDevicesReducer } from './KnownDevices/slice';
+import { liveReducer } from './Live/slice';
+import { scanReducer } from './Scan/slice';
+import { storageReducer } from './Storage/slice';
+import { toastReducer } from './Toast/slice';
+
+export const rootReducer = combineReducers({
+  appSettings: appSettingsReducer,
+  bluetooth: bluetoothReducer,
+  config: configReducer,
+  connection: connectionReducer,
+  knownDevices: knownDevicesReducer,
+  live: liveReducer,
+  scan: scanReducer,
+  storage: storageReducer,
+  toast: toastReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,41 @@
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+
+import type { ConnectionTarget } from '../Models/Connection';
+import type { DeviceConfig, SectionValue } from '../Models/DeviceConfig';
+import type { DeviceInfo } from '../Models/DeviceInfo';
+import type { LiveFrame } from '../Models/LiveFrame';
+
+// Events that MonitorSession dispatches and several slices handle. `ts` is session time.
+
+/** The first successful read of a monitor, or a reconnect that found another serial number. */
+export const sessionStarted = createAction<{
+  target: ConnectionTarget;
+  info: DeviceInfo;
+  config: DeviceConfig;
+  ts: number;
+}>('session/started');
+
+/** A reconnect that found the same monitor. */
+export const sessionResumed = createAction<{ info: DeviceInfo; config: DeviceConfig; ts: number }>(
+  'session/resumed',
+);
+
+export const sessionEnded = createAction('session/ended');
+
+export const frameReceived = createAction<LiveFrame>('session/frameReceived');
+
+export const sectionRead = createAction<SectionValue>('session/sectionRead');
+
+/** `unconfirmed`: the link ended or timed out after the command was sent. */
+export type PeakResetResult = 'confirmed' | 'unconfirmed' | 'rejected' | 'notSent';
+
+/** Peaks are listed by channel. `newPeaksC` is null unless `result` is `confirmed`. */
+export const peakResetFinished = createAction<{
+  result: PeakResetResult;
+  oldPeaksC: (number | null)[];
+  newPeaksC: (number | null)[] | null;
+  ts: number;
+}>('session/peakResetFinished');
+
+/** Matches the actions after which no data of the previous session may remain. */
+export const isSessionBoundary = isAnyOf(sessionStarted, sessionEnded);
