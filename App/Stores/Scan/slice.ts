@@ -22,7 +22,7 @@ const slice = createSlice({
   name: 'scan',
   initialState,
   reducers: {
-    scanStarted: () => ({ progress: { status: 'scanning' }, devices: [] }),
+    scanStarted: (): ScanState => ({ progress: { status: 'scanning' }, devices: [] }),
     scanResultsChanged(state, action: PayloadAction<NearbyDevice[]>) {
       state.devices = action.payload;
     },
