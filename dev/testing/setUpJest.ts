@@ -1,0 +1,24 @@
+import { format } from 'node:util';
+import { configureGlobal } from 'fast-check';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configureGlobal({ seed: Number(process.env.FAST_CHECK_SEED ?? 1) });
+
+// Messages are collected, not thrown, because React and promise chains would catch the exception.
+// A test that expects an error replaces the method: jest.spyOn(console, 'error').mockImplementation().
+const consoleErrors: string[] = [];
+
+beforeEach(() => {
+  console.error = (...args) => consoleErrors.push(format(...args));
+});
+
+afterEach(() => {
+  const messages = consoleErrors.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console.error:\n\n${messages.join('\n\n')}`);
+  }
+});
