@@ -1,0 +1,105 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import {
+  createThemedStyles,
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+  TEXT_STYLES,
+  useTheme,
+} from '../../Theme';
+import { AppText } from '../AppText';
+import { FieldMessage } from './FieldMessage';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
+  label: string;
+  /** Defaults to `label`, and must contain it. */
+  accessibilityLabel?: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+  disabled?: boolean;
+  /** Shown inside the outline, after the text. */
+  trailing?: ReactNode;
+}
+
+/** A label above an outlined input, with its hint or error below. */
+export function TextField({
+  label,
+  accessibilityLabel = label,
+  hint,
+  error,
+  disabled = false,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <AppText variant="small" weight="medium">
+        {label}
+      </AppText>
+      <View
+        style={[
+          styles.outline,
+          isFocused && styles.focusedOutline,
+          error !== undefined && styles.invalidOutline,
+          disabled && styles.disabledOutline,
+        ]}
+      >
+        <TextInput
+          aria-label={accessibilityLabel}
+          accessibilityHint={error ?? hint}
+          editable={!disabled}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textSecondary}
+          style={[styles.input, disabled && styles.disabledInput]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <FieldMessage hint={hint} error={error} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: SPACING.xs },
+  outline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADII.input,
+    backgroundColor: colors.surface,
+  },
+  focusedOutline: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalidOutline: { borderColor: colors.critical, boxShadow: `0 0 0 1px ${colors.critical}` },
+  disabledOutline: { borderColor: colors.divider, backgroundColor: colors.surfaceMuted },
+  input: {
+    flex: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.md,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_STYLES.title.fontSize,
+    color: colors.text,
+  },
+  disabledInput: { color: colors.textSecondary },
+}));

@@ -1,0 +1,5 @@
+export * from './layout';
+export * from './palette';
+export * from './ThemeContext';
+export * from './typography';
+export * from './useIsLandscape';
