@@ -10,7 +10,7 @@ import { scanReducer } from './Scan/slice';
 import { storageReducer } from './Storage/slice';
 import { toastReducer } from './Toast/slice';
 
-export const rootReducer = combineReducers({
+export const sliceReducers = {
   appSettings: appSettingsReducer,
   bluetooth: bluetoothReducer,
   config: configReducer,
@@ -20,6 +20,8 @@ export const rootReducer = combineReducers({
   scan: scanReducer,
   storage: storageReducer,
   toast: toastReducer,
-});
+};
+
+export const rootReducer = combineReducers(sliceReducers);
 
 export type RootState = ReturnType<typeof rootReducer>;
