@@ -1,0 +1,3 @@
+export const CONNECT_LATENCY_MS = 150;
+export const OPERATION_LATENCY_MS = 30;
+export const ADVERTISING_INTERVAL_MS = 500;
