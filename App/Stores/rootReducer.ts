@@ -4,8 +4,10 @@ import { appSettingsReducer } from './AppSettings/slice';
 import { bluetoothReducer } from './Bluetooth/slice';
 import { configReducer } from './Config/slice';
 import { connectionReducer } from './Connection/slice';
+import { demoReducer } from './Demo/slice';
 import { knownDevicesReducer } from './KnownDevices/slice';
 import { liveReducer } from './Live/slice';
+import { reportReducer } from './Report/slice';
 import { scanReducer } from './Scan/slice';
 import { storageReducer } from './Storage/slice';
 import { toastReducer } from './Toast/slice';
@@ -15,8 +17,10 @@ export const sliceReducers = {
   bluetooth: bluetoothReducer,
   config: configReducer,
   connection: connectionReducer,
+  demo: demoReducer,
   knownDevices: knownDevicesReducer,
   live: liveReducer,
+  report: reportReducer,
   scan: scanReducer,
   storage: storageReducer,
   toast: toastReducer,
