@@ -3,8 +3,14 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { KnownDevice } from '../../Models/KnownDevice';
 
 export interface KnownDevicesState {
+  /**
+   * Most recently connected first. A record belongs to one id and serial number, so an id that has
+   * been used by several monitors has a record for each. Only the first of them is listed.
+   */
   devices: KnownDevice[];
 }
+
+type ConnectedDevice = Omit<KnownDevice, 'displayName' | 'createdAt'>;
 
 const initialState: KnownDevicesState = { devices: [] };
 
@@ -12,6 +18,25 @@ const slice = createSlice({
   name: 'knownDevices',
   initialState,
   reducers: {
+    deviceRemembered(state, { payload }: PayloadAction<ConnectedDevice>) {
+      const sameIdDevices = state.devices.filter(({ id }) => id === payload.id);
+      const previous = sameIdDevices.find(({ serial }) => serial === payload.serial);
+      // If another monitor had this id last, `payload.advertisedName` may be that monitor's name.
+      const advertisedName =
+        sameIdDevices[0] === previous
+          ? payload.advertisedName
+          : (previous?.advertisedName ?? payload.serial);
+      const hasCustomName = previous && previous.displayName !== previous.advertisedName;
+      state.devices = [
+        {
+          ...payload,
+          advertisedName,
+          displayName: hasCustomName ? previous.displayName : advertisedName,
+          createdAt: previous?.createdAt ?? payload.lastConnectedAt,
+        },
+        ...state.devices.filter(device => device !== previous),
+      ];
+    },
     /** A blank `displayName` restores the advertised name. */
     deviceRenamed(state, { payload }: PayloadAction<{ id: string; displayName: string }>) {
       const device = state.devices.find(({ id }) => id === payload.id);
@@ -25,5 +50,5 @@ const slice = createSlice({
   },
 });
 
-export const { deviceRenamed, deviceForgotten } = slice.actions;
+export const { deviceRemembered, deviceRenamed, deviceForgotten } = slice.actions;
 export const knownDevicesReducer = slice.reducer;

@@ -6,4 +6,4 @@ export const selectLatestFrame = (state: RootState): LiveFrame | null => state.l
 
 /** True when the latest frame must not be presented as current. */
 export const selectIsStale = (state: RootState): boolean =>
-  state.live.hasTimedOut || !selectIsConnected(state);
+  state.live.isOutdated || !selectIsConnected(state);

@@ -1,28 +1,31 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import type { LiveFrame } from '../../Models/LiveFrame';
-import { frameReceived, isSessionBoundary } from '../sessionActions';
+import { frameReceived, isSessionBoundary, sessionResumed } from '../sessionActions';
 
 interface LiveState {
   /** Null until the session's first frame. */
   frame: LiveFrame | null;
-  /** True when no frame has arrived for `STALE_TIMEOUT_MS`. */
-  hasTimedOut: boolean;
+  /** True when no frame has arrived for `STALE_TIMEOUT_MS`, or `frame` is from an earlier link. */
+  isOutdated: boolean;
 }
 
-const initialState: LiveState = { frame: null, hasTimedOut: false };
+const initialState: LiveState = { frame: null, isOutdated: false };
 
 const slice = createSlice({
   name: 'live',
   initialState,
   reducers: {
     framesTimedOut(state) {
-      state.hasTimedOut = true;
+      state.isOutdated = true;
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(frameReceived, (_state, action) => ({ frame: action.payload, hasTimedOut: false }))
+      .addCase(frameReceived, (_state, action) => ({ frame: action.payload, isOutdated: false }))
+      .addCase(sessionResumed, state => {
+        state.isOutdated = true;
+      })
       .addMatcher(isSessionBoundary, () => initialState),
 });
 

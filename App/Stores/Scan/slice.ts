@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { NearbyDevice } from '../../Models/Bluetooth';
 import type { TransportErrorCode } from '../../Models/Connection';
+import { bluetoothStatusChanged } from '../Bluetooth/slice';
 
 export type ScanProgress =
   /** No scan has run, or the last one was interrupted. */
@@ -18,6 +19,12 @@ interface ScanState {
 
 const initialState: ScanState = { progress: { status: 'idle' }, devices: [] };
 
+function clearScanError(state: ScanState): void {
+  if (state.progress.status === 'failed') {
+    state.progress = { status: 'idle' };
+  }
+}
+
 const slice = createSlice({
   name: 'scan',
   initialState,
@@ -29,8 +36,10 @@ const slice = createSlice({
     scanEnded(state, action: PayloadAction<ScanProgress>) {
       state.progress = action.payload;
     },
+    scanErrorCleared: clearScanError,
   },
+  extraReducers: builder => builder.addCase(bluetoothStatusChanged, clearScanError),
 });
 
-export const { scanStarted, scanResultsChanged, scanEnded } = slice.actions;
+export const { scanStarted, scanResultsChanged, scanEnded, scanErrorCleared } = slice.actions;
 export const scanReducer = slice.reducer;

@@ -1,0 +1,44 @@
+import { createAppStore, type AppStore } from '../Stores/createAppStore';
+import type { DemoServices, PlatformServices } from './PlatformServices';
+import { BluetoothWatcher } from './Session/BluetoothWatcher';
+import { DeviceScanner } from './Session/DeviceScanner';
+import { MonitorSession } from './Session/MonitorSession';
+
+type SuppliedServices = PlatformServices & DemoServices;
+
+/** The services that screens may call. Transports and storage are deliberately absent. */
+export interface AppServices extends Pick<
+  SuppliedServices,
+  'fileSharer' | 'pdfWriter' | 'documentPicker' | 'keepAwake' | 'demoControls'
+> {
+  bluetooth: BluetoothWatcher;
+  scanner: DeviceScanner;
+  session: MonitorSession;
+}
+
+export interface Runtime {
+  store: AppStore;
+  services: AppServices;
+}
+
+/** Creates the store and the session. An entry point calls it once, outside React. */
+export function createRuntime(supplied: SuppliedServices): Runtime {
+  const { fileSharer, pdfWriter, documentPicker, keepAwake, demoControls } = supplied;
+  const store = createAppStore(supplied.storage);
+  const bluetooth = new BluetoothWatcher(store, supplied);
+  const scanner = new DeviceScanner(store, supplied, bluetooth);
+  const session = new MonitorSession(store, supplied, bluetooth, scanner);
+  return {
+    store,
+    services: {
+      bluetooth,
+      scanner,
+      session,
+      fileSharer,
+      pdfWriter,
+      documentPicker,
+      keepAwake,
+      demoControls,
+    },
+  };
+}
