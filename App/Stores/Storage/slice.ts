@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type StoredDataKey = 'knownDevices' | 'appSettings';
+/** The names of the persisted slices. */
+export const STORED_DATA_KEYS = ['knownDevices', 'appSettings'] as const;
+export type StoredDataKey = (typeof STORED_DATA_KEYS)[number];
 
 export interface StorageProblem {
   key: StoredDataKey;
@@ -8,15 +10,20 @@ export interface StorageProblem {
 }
 
 interface StorageState {
+  /** Keys whose first read has not finished. */
+  loadingKeys: StoredDataKey[];
   problems: StorageProblem[];
 }
 
-const initialState: StorageState = { problems: [] };
+const initialState: StorageState = { loadingKeys: [...STORED_DATA_KEYS], problems: [] };
 
 const slice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
+    storageLoadEnded(state, { payload }: PayloadAction<StoredDataKey>) {
+      state.loadingKeys = state.loadingKeys.filter(key => key !== payload);
+    },
     storageProblemFound(state, { payload }: PayloadAction<StorageProblem>) {
       state.problems = [...state.problems.filter(({ key }) => key !== payload.key), payload];
     },
@@ -26,5 +33,5 @@ const slice = createSlice({
   },
 });
 
-export const { storageProblemFound, storageProblemCleared } = slice.actions;
+export const { storageLoadEnded, storageProblemFound, storageProblemCleared } = slice.actions;
 export const storageReducer = slice.reducer;
