@@ -8,6 +8,7 @@ import { demoReducer } from './Demo/slice';
 import { knownDevicesReducer } from './KnownDevices/slice';
 import { liveReducer } from './Live/slice';
 import { reportReducer } from './Report/slice';
+import { samplesReducer } from './Samples/slice';
 import { scanReducer } from './Scan/slice';
 import { storageReducer } from './Storage/slice';
 import { toastReducer } from './Toast/slice';
@@ -21,6 +22,7 @@ export const sliceReducers = {
   knownDevices: knownDevicesReducer,
   live: liveReducer,
   report: reportReducer,
+  samples: samplesReducer,
   scan: scanReducer,
   storage: storageReducer,
   toast: toastReducer,
