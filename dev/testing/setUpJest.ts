@@ -22,3 +22,13 @@ afterEach(() => {
     throw new Error(`Unexpected console.error:\n\n${messages.join('\n\n')}`);
   }
 });
+
+// react-native-dropdownalert and react-native-modal use these APIs, which would warn in every file.
+const LIBRARY_DEPRECATION = /^(SafeAreaView|InteractionManager) has been deprecated/;
+const printWarning = console.warn;
+
+console.warn = (...args) => {
+  if (!LIBRARY_DEPRECATION.test(format(...args))) {
+    printWarning(...args);
+  }
+};
