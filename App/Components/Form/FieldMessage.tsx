@@ -14,7 +14,7 @@ interface FieldMessageProps {
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactElement | null {
   if (error !== undefined) {
     return (
-      <View aria-live="polite" style={styles.error}>
+      <View accessible role="alert" aria-live="polite" style={styles.error}>
         <Icon name="alert-circle" size={16} color="critical" />
         <AppText variant="small" weight="medium" color="critical" style={styles.errorText}>
           {error}

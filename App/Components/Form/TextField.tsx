@@ -11,7 +11,8 @@ import {
   TEXT_STYLES,
   useTheme,
 } from '../../Theme';
-import { AppText } from '../AppText';
+import { FieldGroup } from './FieldGroup';
+import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
@@ -21,7 +22,11 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
+  /** False when the caller shows `hint` and `error` below several fields. */
+  showsMessage?: boolean;
   disabled?: boolean;
+  /** Shown inside the outline, before the text. */
+  leading?: ReactNode;
   /** Shown inside the outline, after the text. */
   trailing?: ReactNode;
 }
@@ -32,7 +37,9 @@ export function TextField({
   accessibilityLabel = label,
   hint,
   error,
+  showsMessage = true,
   disabled = false,
+  leading,
   trailing,
   onFocus,
   onBlur,
@@ -42,18 +49,17 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
-      <AppText variant="small" weight="medium">
-        {label}
-      </AppText>
+    <FieldGroup>
+      <FieldLabel>{label}</FieldLabel>
       <View
         style={[
           styles.outline,
-          isFocused && styles.focusedOutline,
-          error !== undefined && styles.invalidOutline,
+          isFocused && !disabled && styles.focusedOutline,
           disabled && styles.disabledOutline,
+          error !== undefined && styles.invalidOutline,
         ]}
       >
+        {leading}
         <TextInput
           aria-label={accessibilityLabel}
           accessibilityHint={error ?? hint}
@@ -73,13 +79,12 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldMessage hint={hint} error={error} />
-    </View>
+      {showsMessage && <FieldMessage hint={hint} error={error} />}
+    </FieldGroup>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { gap: SPACING.xs },
   outline: {
     flexDirection: 'row',
     alignItems: 'center',
