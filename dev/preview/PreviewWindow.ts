@@ -1,0 +1,9 @@
+import type { FakeServices, FakeServicesOptions } from '../FakeServices';
+
+/** The globals through which the control panel and browser tests reach the stand-ins. */
+export interface PreviewWindow extends Window {
+  /** Set by a browser test before the page's scripts run. */
+  fakeServicesOptions?: FakeServicesOptions;
+  /** Set when the app starts. */
+  fakeServices?: FakeServices;
+}

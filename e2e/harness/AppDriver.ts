@@ -1,0 +1,114 @@
+import type { Download, Locator, Page } from '@playwright/test';
+import escapeRegExp from 'lodash/escapeRegExp';
+
+import type { FakeServices, FakeServicesOptions } from '../../dev/FakeServices';
+import { SAMPLE_MONITORS } from '../../dev/FakeServices/sampleMonitors';
+import type { PreviewWindow } from '../../dev/preview/PreviewWindow';
+import { waitForLayout } from './waitForLayout';
+
+/** Longer than a modal's animation or a save, and shorter than any timeout of the app. */
+const SETTLE_DURATION_MS = 600;
+const DISCOVERY_DURATION_MS = 1_000;
+const CONNECT_DURATION_MS = 1_000;
+
+export type TabName = 'Dashboard' | 'Graphs' | 'Configuration' | 'Device Info';
+
+/** Operates the preview as a user would. The clock is paused: only these methods advance it. */
+export class AppDriver {
+  constructor(private readonly page: Page) {}
+
+  /** Loads the preview. Without `options.storage`, stored data is in the browser's localStorage. */
+  async launch(options: FakeServicesOptions = {}): Promise<void> {
+    await this.page.addInitScript(fakeServicesOptions => {
+      (window as PreviewWindow).fakeServicesOptions = fakeServicesOptions;
+    }, options);
+    await this.page.goto('/');
+    await this.waitForReaction();
+  }
+
+  /** Restarts the app and the simulated monitors. Stored data remains. */
+  async reload(): Promise<void> {
+    await this.page.reload();
+    await this.waitForReaction();
+  }
+
+  async advanceTime(durationMs: number): Promise<void> {
+    await this.page.clock.runFor(durationMs);
+    await waitForLayout(this.page);
+  }
+
+  /** Lets the animations and operations that an action has started finish. */
+  async waitForReaction(): Promise<void> {
+    await waitForLayout(this.page);
+    await this.advanceTime(SETTLE_DURATION_MS);
+  }
+
+  /** Runs `callback` in the page, so it can use only `argument` from the test's scope. */
+  async evaluateFakes<Result, Argument = undefined>(
+    callback: (fakes: FakeServices, argument: Argument) => Result,
+    argument?: Argument,
+  ): Promise<Result> {
+    const fakes = await this.page.evaluateHandle(() => (window as PreviewWindow).fakeServices!);
+    const result = await fakes.evaluate(callback as () => Result, argument);
+    await this.waitForReaction();
+    return result;
+  }
+
+  async pressElement(locator: Locator): Promise<void> {
+    await locator.click();
+    await this.waitForReaction();
+  }
+
+  /** A string must equal the whole accessible name. */
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.pressElement(this.page.getByRole('button', { name, exact: true }));
+  }
+
+  async longPressElement(locator: Locator): Promise<void> {
+    await locator.hover();
+    await this.page.mouse.down();
+    await this.waitForReaction();
+    await this.page.mouse.up();
+    await this.waitForReaction();
+  }
+
+  /** Replaces the text of the field whose accessible name is `label`. */
+  async enterText(label: string | RegExp, text: string): Promise<void> {
+    await this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
+    await this.waitForReaction();
+  }
+
+  openTab(name: TabName): Promise<void> {
+    return this.pressElement(this.page.getByRole('tab', { name }));
+  }
+
+  /** Presses the Device List row whose label starts with `name`, and waits for the Dashboard. */
+  async connectToMonitor(name: string): Promise<void> {
+    await this.pressButton(new RegExp(`^${escapeRegExp(name)}`));
+    await this.advanceTime(CONNECT_DURATION_MS);
+  }
+
+  async scanAndConnect(name: string = SAMPLE_MONITORS[0].serial): Promise<void> {
+    await this.pressButton('Scan');
+    await this.advanceTime(DISCOVERY_DURATION_MS);
+    await this.connectToMonitor(name);
+  }
+
+  async startDemo(): Promise<void> {
+    await this.pressButton('Demo');
+    await this.advanceTime(CONNECT_DURATION_MS);
+  }
+
+  /** Returns the file that the share stand-in downloads as a result of `action`. */
+  async receiveDownload(action: () => Promise<void>): Promise<Download> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), action()]);
+    return download;
+  }
+
+  /** Answers the file chooser that `action` opens. */
+  async chooseFile(action: () => Promise<void>, name: string, text: string): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
+    await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    await this.waitForReaction();
+  }
+}
