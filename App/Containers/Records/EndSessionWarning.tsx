@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ChangeList } from '../../Components/Form/ChangeList';
+import { Notice } from '../../Components/Notice';
+import { selectChangedThresholds } from '../../Stores/ChangeLog/selectors';
+import { useAppSelector } from '../../Stores/hooks';
+import { selectHasUnsharedReport } from '../../Stores/Report/selectors';
+
+/** The content of a sheet that asks before the session ends. Empty if nothing is at risk. */
+export function EndSessionWarning(): ReactElement {
+  const thresholds = useAppSelector(selectChangedThresholds);
+  const hasUnsharedReport = useAppSelector(selectHasUnsharedReport);
+  const isUnconfirmed = thresholds.some(({ unconfirmedText }) => unconfirmedText !== null);
+  const changes = thresholds.map(({ label, oldText, newText, unconfirmedText }) => ({
+    label,
+    oldText,
+    newText: unconfirmedText === null ? newText : `${newText} or ${unconfirmedText}`,
+  }));
+  return (
+    <>
+      {changes.length > 0 && (
+        <>
+          <Notice
+            tone="warning"
+            title={isUnconfirmed ? 'Thresholds may not be as found' : 'Thresholds are not as found'}
+            message={
+              isUnconfirmed
+                ? 'The last save was not confirmed. Reconnect to see which values the monitor has.'
+                : 'The monitor keeps these values. If you changed them for a test, restore them in Configuration first.'
+            }
+          />
+          <ChangeList changes={changes} />
+        </>
+      )}
+      {hasUnsharedReport && (
+        <Notice
+          tone="info"
+          title="The report has not been shared"
+          message="What you entered in the commissioning report will be lost."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import uniq from 'lodash/uniq';
+import { useEffect, useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { AppText } from '../../Components/AppText';
+import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
+import { Notice } from '../../Components/Notice';
+import type { SheetProps } from '../../Components/Sheet';
+import { SECTION_TITLES, type DeviceConfig } from '../../Models/DeviceConfig';
+import { describeSaveOrder } from '../../Models/Records/describeSaveOrder';
+import { applyLoadOptions, type LoadOption } from '../../Models/Records/LoadOption';
+import { selectDeviceConfig } from '../../Stores/Config/selectors';
+import { draftLoaded } from '../../Stores/Drafts/actions';
+import { selectDirtySections } from '../../Stores/Drafts/selectors';
+import { useAppDispatch, useAppSelector } from '../../Stores/hooks';
+import { selectSavingSection } from '../../Stores/Saves/selectors';
+import { toastRequested } from '../../Stores/Toast/slice';
+import { LoadOptionItem } from './LoadOptionItem';
+
+interface LoadSettingsSheetProps extends Pick<
+  SheetProps,
+  'isVisible' | 'title' | 'subtitle' | 'onClose'
+> {
+  source: DeviceConfig;
+  /** The differences between the monitor's settings and `source`. */
+  options: LoadOption[];
+  /** Called after the forms are filled, once the sheet is hidden. */
+  onLoaded?: () => void;
+}
+
+/** Lets the user choose what to copy from `source` into the Configuration forms. It writes nothing. */
+export function LoadSettingsSheet({
+  source,
+  options,
+  onLoaded,
+  ...sheetProps
+}: LoadSettingsSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(selectDeviceConfig);
+  const dirtySections = useAppSelector(selectDirtySections, shallowEqual);
+  const isSaving = useAppSelector(selectSavingSection) !== null;
+  const [choicesByTitle, setChoicesByTitle] = useState<Record<string, boolean>>({});
+
+  useEffect(() => {
+    if (sheetProps.isVisible) {
+      setChoicesByTitle({});
+    }
+  }, [sheetProps.isVisible]);
+
+  const chosenOptions = options.filter(
+    ({ title, section, optInReason }) =>
+      choicesByTitle[title] ?? (!optInReason && !dirtySections.includes(section)),
+  );
+  const target = applyLoadOptions(current, source, chosenOptions);
+  const saveOrder = describeSaveOrder({ current, source, target });
+
+  function loadForms(): void {
+    const sections = uniq(chosenOptions.map(({ section }) => section));
+    for (const section of sections) {
+      dispatch(draftLoaded({ section, savedValue: current[section], value: target[section] }));
+    }
+    const titles = sections.map(section => SECTION_TITLES[section]).join(', ');
+    dispatch(
+      toastRequested({
+        tone: 'info',
+        title: 'Loaded, not saved yet',
+        message: `Check and save: ${titles}.`,
+      }),
+    );
+    onLoaded?.();
+  }
+
+  return (
+    <ConfirmationSheet
+      {...sheetProps}
+      confirmLabel="Load into forms"
+      isConfirmDisabled={chosenOptions.length === 0 || isSaving}
+      onConfirm={loadForms}
+    >
+      <AppText>The monitor does not change until you save each section.</AppText>
+      {saveOrder !== undefined && (
+        <Notice tone="info" title="These sections depend on each other" message={saveOrder} />
+      )}
+      {options.map(option => (
+        <LoadOptionItem
+          key={option.title}
+          option={option}
+          isChosen={chosenOptions.includes(option)}
+          hasUnsavedEdits={dirtySections.includes(option.section)}
+          onChange={isChosen => setChoicesByTitle({ ...choicesByTitle, [option.title]: isChosen })}
+        />
+      ))}
+    </ConfirmationSheet>
+  );
+}
