@@ -7,7 +7,7 @@ import { decodeLiveFrame } from '../../../App/Protocol/liveFrameCodec';
 import { TransportError } from '../../../App/Services/MonitorTransport';
 import { READ_TIMEOUT_MS, WRITE_TIMEOUT_MS } from '../../../App/Services/Native/BleOperationQueue';
 import { DEFAULT_CONFIG, FakeTransport, SimulatedMonitor } from '../../FakeTransport';
-import { openLink, runUntilSettled, trackPromise } from './promiseHelpers';
+import { openLink, runUntilSettled, trackPromise } from '../promiseHelpers';
 
 const MONITOR_OPTIONS = [
   { id: 'first', serial: 'SIM8-1', rssi: -60, fixedTemperaturesC: { 1: 61.5 } },
