@@ -36,6 +36,7 @@ export default defineConfig({
   // A static build, because the development server can reload the page during a test.
   webServer: {
     command: `vite build ${viteOptions} --emptyOutDir && vite preview ${viteOptions} --port ${port}`,
+    env: { PREVIEW_CACHE_DIRECTORY: `${outputDirectory}/cache` },
     url: baseURL,
     timeout: 300_000,
   },

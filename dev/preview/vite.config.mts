@@ -2,11 +2,13 @@ import { defineConfig, type Plugin } from 'vite';
 import commonjs from 'vite-plugin-commonjs';
 import { rnw } from 'vite-plugin-rnw';
 
-/** Servers that share a dependency cache invalidate each other's modules. */
-function separateCacheByPort(): Plugin {
+/** Vite allows one process for each cache directory, so concurrent processes get their own. */
+function separateCaches(): Plugin {
   return {
-    name: 'separate-cache-by-port',
-    config: ({ server }) => ({ cacheDir: `../../node_modules/.vite/${server?.port}` }),
+    name: 'separate-caches',
+    config: ({ server }) => ({
+      cacheDir: process.env.PREVIEW_CACHE_DIRECTORY ?? `../../node_modules/.vite/${server?.port}`,
+    }),
   };
 }
 
@@ -21,7 +23,7 @@ export default defineConfig({
     }),
     // react-native-dropdownalert loads its images with `require`.
     commonjs({ filter: id => id.includes('/react-native-dropdownalert/') || undefined }),
-    separateCacheByPort(),
+    separateCaches(),
   ],
   build: { minify: false, chunkSizeWarningLimit: Infinity, reportCompressedSize: false },
 });
