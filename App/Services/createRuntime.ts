@@ -1,5 +1,6 @@
 import { createAppStore, type AppStore } from '../Stores/createAppStore';
 import type { DemoServices, PlatformServices } from './PlatformServices';
+import { ScreenWakeLock } from './ScreenWakeLock';
 import { BluetoothWatcher } from './Session/BluetoothWatcher';
 import { DeviceScanner } from './Session/DeviceScanner';
 import { MonitorSession } from './Session/MonitorSession';
@@ -9,11 +10,12 @@ type SuppliedServices = PlatformServices & DemoServices;
 /** The services that screens may call. Transports and storage are deliberately absent. */
 export interface AppServices extends Pick<
   SuppliedServices,
-  'fileSharer' | 'pdfWriter' | 'documentPicker' | 'keepAwake' | 'demoControls'
+  'fileSharer' | 'pdfWriter' | 'documentPicker' | 'demoControls'
 > {
   bluetooth: BluetoothWatcher;
   scanner: DeviceScanner;
   session: MonitorSession;
+  screenWakeLock: ScreenWakeLock;
 }
 
 export interface Runtime {
@@ -23,7 +25,7 @@ export interface Runtime {
 
 /** Creates the store and the session. An entry point calls it once, outside React. */
 export function createRuntime(supplied: SuppliedServices): Runtime {
-  const { fileSharer, pdfWriter, documentPicker, keepAwake, demoControls } = supplied;
+  const { fileSharer, pdfWriter, documentPicker, demoControls } = supplied;
   const store = createAppStore(supplied.storage);
   const bluetooth = new BluetoothWatcher(store, supplied);
   const scanner = new DeviceScanner(store, supplied, bluetooth);
@@ -37,7 +39,7 @@ export function createRuntime(supplied: SuppliedServices): Runtime {
       fileSharer,
       pdfWriter,
       documentPicker,
-      keepAwake,
+      screenWakeLock: new ScreenWakeLock(supplied.keepAwake),
       demoControls,
     },
   };

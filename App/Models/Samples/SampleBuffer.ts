@@ -58,12 +58,6 @@ export function getLatestSample({ blocks }: SampleBuffer): Sample | undefined {
   return last(last(blocks));
 }
 
-/** Returns the samples of the `durationMs` that end at the latest sample, oldest first. */
-export function listRecentSamples(buffer: SampleBuffer, durationMs: number): Sample[] {
-  const latestSample = getLatestSample(buffer);
-  return latestSample ? getBlocksAfter(buffer, latestSample.ts - durationMs).flat() : [];
-}
-
 /** True from the second sample, the minimum for a graph or an export. */
 export function hasSampleHistory({ blocks }: SampleBuffer): boolean {
   return blocks.length > 1 || (blocks.length === 1 && blocks[0].length > 1);

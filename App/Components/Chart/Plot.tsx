@@ -1,0 +1,99 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { ThresholdMark } from '../../Models/Chart/ThresholdMark';
+import { getTimeOffset, type TimeScale } from '../../Models/Chart/TimeScale';
+import type { Trace, ValueRange } from '../../Models/Chart/Trace';
+import type { Projection } from '../../Models/Chart/TracePath';
+import { createValueScale } from '../../Models/Chart/ValueScale';
+import type { Sample } from '../../Models/Samples/Sample';
+import { getGutterWidth, PLOT_INSET, useChartFontScale } from './chartLayout';
+import { CursorMarks } from './CursorMarks';
+import { PlotLines } from './PlotLines';
+import { ThresholdLabels, ThresholdLines } from './ThresholdLines';
+import { useLayoutSize } from './useLayoutSize';
+import { ValueAxis } from './ValueAxis';
+
+const MIN_TICK_SPACING = 32;
+
+interface PlotProps {
+  traces: readonly Trace[];
+  /** The values that must be visible, in the series' own unit. */
+  range: ValueRange;
+  /** Converts from the series' own unit to the displayed one. Its identity must be stable. */
+  convertValue: (value: number) => number;
+  marks: readonly ThresholdMark[];
+  timeScale: TimeScale;
+  cursorSample: Sample | null;
+  isStale: boolean;
+}
+
+function PlotContent({
+  traces,
+  range,
+  convertValue,
+  marks,
+  timeScale,
+  cursorSample,
+  isStale,
+  height,
+}: PlotProps & { height: number }): ReactElement {
+  const fontScale = useChartFontScale();
+  const left = getGutterWidth(fontScale);
+  const width = left + timeScale.width + PLOT_INSET;
+  const dataHeight = height - 2 * PLOT_INSET;
+  const valueScale = createValueScale(
+    { min: convertValue(range.min), max: convertValue(range.max) },
+    Math.max(2, dataHeight / (MIN_TICK_SPACING * fontScale)),
+  );
+
+  const { min, max } = valueScale;
+  const { originTs, msPerPoint } = timeScale;
+  const projection = useMemo<Projection>(
+    () => ({
+      getX: ts => (ts - originTs) / msPerPoint,
+      getY: value => PLOT_INSET + ((max - convertValue(value)) / (max - min)) * dataHeight,
+    }),
+    [originTs, msPerPoint, min, max, dataHeight, convertValue],
+  );
+  const thresholdProps = { marks, getY: projection.getY, left, width: timeScale.width };
+
+  return (
+    <>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <ValueAxis {...valueScale} width={width} height={height} />
+        <ThresholdLines {...thresholdProps} />
+        <PlotLines
+          traces={traces}
+          projection={projection}
+          timeScale={timeScale}
+          left={left}
+          isStale={isStale}
+        />
+      </Svg>
+      <ThresholdLabels {...thresholdProps} />
+      {cursorSample && (
+        <CursorMarks
+          sample={cursorSample}
+          traces={traces}
+          x={left + getTimeOffset(timeScale, cursorSample.ts)}
+          getY={projection.getY}
+        />
+      )}
+    </>
+  );
+}
+
+/** Lines of one unit over a value axis. `style` determines its height. */
+export function Plot({
+  style,
+  ...plotProps
+}: PlotProps & { style: StyleProp<ViewStyle> }): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View testID="plot" onLayout={handleLayout} style={style}>
+      {size && <PlotContent {...plotProps} height={size.height} />}
+    </View>
+  );
+}

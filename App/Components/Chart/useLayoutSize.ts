@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns a view's size, null until it has an area, and the `onLayout` handler that updates it. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+  const handleLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0 && height > 0) {
+      setSize({ width, height });
+    }
+  }, []);
+  return [size, handleLayout];
+}

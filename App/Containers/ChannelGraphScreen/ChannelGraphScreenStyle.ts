@@ -1,0 +1,19 @@
+import { createThemedStyles, RADII, SPACING, TEXT_STYLES } from '../../Theme';
+
+export const useStyles = createThemedStyles(({ colors }) => ({
+  summary: { gap: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  lineText: { flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  figure: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 130,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.control,
+  },
+  cursorFigure: { backgroundColor: colors.accentBackground },
+  // A word in place of the number keeps its height, so the chart does not move under a finger.
+  figureValue: { justifyContent: 'center', minHeight: TEXT_STYLES.reading.lineHeight },
+}));
