@@ -78,7 +78,11 @@ module.exports = {
       rules: { 'no-restricted-imports': ['error', { paths: DEVICE_ACCESS_LIBRARIES }] },
     },
     { files: ['App/Protocol/**', 'dev/**'], rules: { 'no-bitwise': 'off' } },
-    { files: ['*.mjs'], env: { node: true }, parserOptions: { sourceType: 'module' } },
+    {
+      files: ['*.mjs'],
+      env: { node: true },
+      parserOptions: { sourceType: 'module', ecmaVersion: 2022 },
+    },
     {
       files: TEST_FILES,
       env: { jest: true, node: true },

@@ -8,6 +8,7 @@ interface ConfirmationSheetProps extends Omit<SheetProps, 'footer' | 'onHidden'>
   cancelLabel?: string;
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
+  isConfirmDisabled?: boolean;
   /** Called after `onClose`, once the sheet is hidden, so it may navigate. */
   onConfirm: () => void;
 }
@@ -16,6 +17,7 @@ export function ConfirmationSheet({
   cancelLabel = 'Cancel',
   confirmLabel,
   confirmVariant = 'primary',
+  isConfirmDisabled = false,
   onConfirm,
   onClose,
   ...sheetProps
@@ -48,6 +50,7 @@ export function ConfirmationSheet({
             <Button
               label={confirmLabel}
               variant={confirmVariant}
+              disabled={isConfirmDisabled}
               onPress={() => closeSheet(true)}
             />
           }

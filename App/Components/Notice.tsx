@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { RADII, SPACING, useTheme, type Palette } from '../Theme';
+import { RADII, SIZES, SPACING, useTheme, type Palette } from '../Theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
@@ -49,7 +49,7 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps): R
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACING.md },
+  notice: { justifyContent: 'center', gap: SPACING.md, minHeight: SIZES.touchTarget },
   texts: { gap: SPACING.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },

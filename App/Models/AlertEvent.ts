@@ -1,4 +1,4 @@
-import type { DeviceConfig, NamesConfig } from './DeviceConfig';
+import type { NamesConfig } from './DeviceConfig';
 import {
   CHANNEL_FAULT_LABELS,
   type ChannelFault,
@@ -47,7 +47,7 @@ const FAN_FAULT_LABELS: Record<FanFault['type'], string> = {
 };
 
 /** Lists the conditions in `values`, most severe first. A disabled channel raises none. */
-export function listAlertCauses(values: LiveValues, config: DeviceConfig): AlertCause[] {
+export function listAlertCauses(values: LiveValues, channelsEnabled: boolean[]): AlertCause[] {
   const causes: AlertCause[] = [];
   for (const relayId of ['trip', 'alarm'] as const) {
     if (values.relays[relayId]) {
@@ -55,7 +55,7 @@ export function listAlertCauses(values: LiveValues, config: DeviceConfig): Alert
     }
   }
   for (const { index, fault } of values.channels) {
-    if (fault !== 'none' && config.thermocouples.channelsEnabled[index - 1]) {
+    if (fault !== 'none' && channelsEnabled[index - 1]) {
       causes.push({ kind: 'channel', channelNumber: index, fault });
     }
   }

@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import { listAlertCauses, type AlertEvent } from './AlertEvent';
-import type { DeviceConfig } from './DeviceConfig';
+import { listAlertCauses, type AlertCause, type AlertEvent } from './AlertEvent';
 import type { LiveFrame } from './LiveFrame';
 
 /** Bounds memory when a fault repeats for hours. */
@@ -18,17 +17,30 @@ export interface AlertLog {
 
 export const EMPTY_ALERT_LOG: AlertLog = { active: [], history: [], raisedCount: 0 };
 
-function clearAlert(alert: AlertEvent, clearedAt: number, config: DeviceConfig): AlertEvent {
-  const { cause } = alert;
-  const wasChannelDisabled =
-    cause.kind === 'channel' && !config.thermocouples.channelsEnabled[cause.channelNumber - 1];
-  return { ...alert, clearedAt, wasChannelDisabled };
+function isChannelDisabled(cause: AlertCause, channelsEnabled: boolean[]): boolean {
+  return cause.kind === 'channel' && !channelsEnabled[cause.channelNumber - 1];
+}
+
+/**
+ * A channel with neither a reading nor a fault gives no evidence that its fault has ended. A frame
+ * sent between disabling the channel and reading that setting back looks like this.
+ */
+function isChannelUnreported(cause: AlertCause, frame: LiveFrame): boolean {
+  if (cause.kind !== 'channel') {
+    return false;
+  }
+  const { tempC, fault } = frame.channels[cause.channelNumber - 1];
+  return tempC === null && fault === 'none';
 }
 
 /** Applies one frame. Returns `log` itself if the frame raises and clears nothing. */
-export function updateAlertLog(log: AlertLog, frame: LiveFrame, config: DeviceConfig): AlertLog {
+export function updateAlertLog(
+  log: AlertLog,
+  frame: LiveFrame,
+  channelsEnabled: boolean[],
+): AlertLog {
   let { raisedCount } = log;
-  const active = listAlertCauses(frame, config).map(
+  const active = listAlertCauses(frame, channelsEnabled).map(
     cause =>
       log.active.find(alert => isEqual(alert.cause, cause)) ?? {
         id: ++raisedCount,
@@ -38,9 +50,16 @@ export function updateAlertLog(log: AlertLog, frame: LiveFrame, config: DeviceCo
         wasChannelDisabled: false,
       },
   );
-  const cleared = log.active
-    .filter(alert => !active.includes(alert))
-    .map(alert => clearAlert(alert, frame.ts, config));
+
+  const cleared: AlertEvent[] = [];
+  for (const alert of log.active.filter(previous => !active.includes(previous))) {
+    const wasChannelDisabled = isChannelDisabled(alert.cause, channelsEnabled);
+    if (!wasChannelDisabled && isChannelUnreported(alert.cause, frame)) {
+      active.push(alert);
+    } else {
+      cleared.push({ ...alert, clearedAt: frame.ts, wasChannelDisabled });
+    }
+  }
 
   if (raisedCount === log.raisedCount && cleared.length === 0) {
     return log;

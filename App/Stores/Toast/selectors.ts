@@ -1,4 +1,6 @@
 import type { Toast } from '../../Models/Toast';
 import type { RootState } from '../rootReducer';
 
-export const selectPendingToast = (state: RootState): Toast | null => state.toast.pending;
+export const selectCurrentToast = (state: RootState): Toast | null => state.toast.current;
+
+export const selectToastId = (state: RootState): number => state.toast.toastId;

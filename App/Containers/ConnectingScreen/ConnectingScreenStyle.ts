@@ -1,0 +1,10 @@
+import { createThemedStyles, SIZES } from '../../Theme';
+
+export const useStyles = createThemedStyles(() => ({
+  stepIcon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.icon,
+    height: SIZES.icon,
+  },
+}));
