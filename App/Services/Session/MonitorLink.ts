@@ -2,6 +2,8 @@ import type { FailureReason } from '../../Models/Connection';
 import { TransportError, type MonitorTransport, type Unsubscribe } from '../MonitorTransport';
 import { getErrorCode } from './failureReasons';
 
+type Operation<Result> = (transport: MonitorTransport) => Promise<Result>;
+
 /**
  * The lifetime of one connection attempt and of the link that it yields. It owns every timer,
  * listener and pending operation of that link, so none of them can affect a later link.
@@ -48,18 +50,9 @@ export class MonitorLink {
    * Runs `operation`, and rejects with `disconnected` as soon as the link closes. An operation that
    * times out fails the link, because a late response could be mistaken for the next one.
    */
-  async runOperation<Result>(
-    operation: (transport: MonitorTransport) => Promise<Result>,
-  ): Promise<Result> {
+  async runOperation<Result>(operation: Operation<Result>): Promise<Result> {
     try {
-      return await new Promise<Result>((resolve, reject) => {
-        const release = this.addCleanup(() =>
-          reject(new TransportError('disconnected', `Link ${this.id} is closed.`)),
-        );
-        if (this.isOpen()) {
-          operation(this.transport).then(resolve, reject).then(release);
-        }
-      });
+      return await this.runUntilClosed(operation);
     } catch (error) {
       const errorCode = getErrorCode(error);
       if (errorCode === 'timeout' || errorCode === 'disconnected') {
@@ -83,5 +76,20 @@ export class MonitorLink {
       this.cleanups.forEach(cleanup => cleanup());
       this.transport.disconnect();
     }
+  }
+
+  private runUntilClosed<Result>(operation: Operation<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const abort = (): void =>
+        reject(new TransportError('disconnected', `Link ${this.id} is closed.`));
+      if (this.isClosed) {
+        abort();
+        return;
+      }
+      this.cleanups.add(abort);
+      operation(this.transport)
+        .then(resolve, reject)
+        .then(() => this.cleanups.delete(abort));
+    });
   }
 }

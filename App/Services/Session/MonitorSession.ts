@@ -181,6 +181,9 @@ export class MonitorSession {
     const link = new MonitorLink(++this.linkCount, transport, reason => this.handleFailure(reason));
     this.link = link;
     this.didAttemptOverlapBackground = this.isInBackground;
+    if (this.isInBackground) {
+      this.backgroundDeadline.start();
+    }
     try {
       if (!target.isDemo) {
         await this.bluetooth.requireAccess({ mayPrompt });
