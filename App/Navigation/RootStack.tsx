@@ -10,6 +10,7 @@ import { ChannelGraphScreen } from '../Containers/ChannelGraphScreen/ChannelGrap
 import { ConnectingScreen } from '../Containers/ConnectingScreen/ConnectingScreen';
 import { DeviceListScreen } from '../Containers/DeviceListScreen/DeviceListScreen';
 import { renderExportButton } from '../Containers/Graphs/ExportButton';
+import { ReportScreen } from '../Containers/ReportScreen/ReportScreen';
 import { useServices } from '../Services/ServicesContext';
 import { selectConnectionTarget, selectHasSession } from '../Stores/Connection/selectors';
 import { useAppSelector, useAppStore } from '../Stores/hooks';
@@ -68,6 +69,7 @@ export function RootStack(): ReactElement {
               headerRight: renderExportButton,
             })}
           />
+          <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Report' }} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -13,6 +13,7 @@ import type { TabScreenProps } from '../../Navigation/routes';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectDeviceInfo, selectIsDemo, selectRssi } from '../../Stores/Connection/selectors';
 import { useAppSelector, useFocusedSelector } from '../../Stores/hooks';
+import { RecordsSection } from '../Records/RecordsSection';
 import { useStyles } from './DeviceInfoScreenStyle';
 import { DisconnectAction } from './DisconnectAction';
 import { ForgetAction } from './ForgetAction';
@@ -32,6 +33,7 @@ export function DeviceInfoScreen({ navigation }: TabScreenProps<'DeviceInfo'>): 
         <ValueRow label="Serial number" value={serial} />
         <ValueRow label="Signal" value={rssi === null ? NO_VALUE : formatSignal(rssi)} />
       </RowGroup>
+      <RecordsSection />
       <SectionTitle>This phone</SectionTitle>
       <RowGroup>
         <ListRow

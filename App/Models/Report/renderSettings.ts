@@ -1,0 +1,68 @@
+import { formatCount } from '../../Helpers/formatCount';
+import { diffConfig } from '../Config/diffConfig';
+import { SECTION_TITLES, type ConfigSection } from '../DeviceConfig';
+import { compareWithAsFound, type AsFoundComparison } from '../Records/compareWithAsFound';
+import { html, type Markup } from './html';
+import type { ReportData } from './ReportData';
+import {
+  formatEventTime,
+  renderColumns,
+  renderRow,
+  renderSection,
+  renderStatus,
+  renderTable,
+} from './reportElements';
+
+const DIFFERENCE_MARK = '●';
+
+const COLUMNS = [
+  { title: 'Setting', widthPercent: 39 },
+  { title: 'As found', widthPercent: 29 },
+  { title: 'As left', widthPercent: 32 },
+];
+
+function renderSettingRow({
+  label,
+  oldText,
+  newText,
+  isChanged,
+  unconfirmedText,
+}: AsFoundComparison): Markup {
+  const asLeft = [
+    isChanged ? html`<b>${newText}&nbsp;${DIFFERENCE_MARK}</b>` : newText,
+    unconfirmedText !== null &&
+      html`<br />${renderStatus('warning', `Unconfirmed: may be ${unconfirmedText}`)}`,
+  ];
+  return renderRow([label, oldText, asLeft], isChanged ? 'changed' : '');
+}
+
+function renderSettingsTable(sections: ConfigSection[], { configs, tempUnit }: ReportData): Markup {
+  const rows = sections.map(section => [
+    html`<tr class="group">
+      <td colspan="${COLUMNS.length}">${SECTION_TITLES[section]}</td>
+    </tr>`,
+    compareWithAsFound(section, configs, tempUnit).map(renderSettingRow),
+  ]);
+  return renderTable(COLUMNS, rows);
+}
+
+export function renderSettings(report: ReportData): Markup {
+  const { configs, tempUnit, isConfigStale, connectedAt, createdAt } = report;
+  const differenceCount = diffConfig(configs.asFound, configs.current, tempUnit).length;
+  const subtitle = [
+    `As found: read at ${formatEventTime(connectedAt, createdAt)}. As left: `,
+    isConfigStale
+      ? renderStatus('warning', 'as last read, not current. ')
+      : `read at ${formatEventTime(createdAt, createdAt)}. `,
+    differenceCount === 0
+      ? 'No differences between the values read.'
+      : `${formatCount(differenceCount, 'difference')}, marked ${DIFFERENCE_MARK}.`,
+  ];
+  return renderSection(
+    { title: 'Settings', subtitle },
+    renderColumns(
+      renderSettingsTable(['thresholds', 'thermocouples', 'outputs'], report),
+      renderSettingsTable(['fansHeater', 'modbus', 'names'], report),
+    ),
+  );
+}
