@@ -27,5 +27,9 @@ export function setUpBluetooth(
   return { phone, monitors, monitor: monitors[0], ...createBluetoothServices() };
 }
 
-// The library keeps one manager per process, and each test stands for a new process.
-afterEach(() => BleManager.sharedInstance?.destroy());
+/** The library keeps one manager per process, and each `setUpBluetooth` stands for a new process. */
+export async function tearDownBluetooth(): Promise<void> {
+  await BleManager.sharedInstance?.destroy();
+}
+
+afterEach(tearDownBluetooth);
