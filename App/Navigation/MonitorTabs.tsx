@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { ConfigurationScreen } from '../Containers/ConfigurationScreen/ConfigurationScreen';
 import { DashboardScreen } from '../Containers/DashboardScreen/DashboardScreen';
 import { DeviceInfoScreen } from '../Containers/DeviceInfoScreen/DeviceInfoScreen';
 import { renderExportButton } from '../Containers/Graphs/ExportButton';
@@ -14,6 +15,8 @@ import { MonitorScreenLayout } from './MonitorScreenLayout';
 import type { MonitorTabParams } from './routes';
 import { TabBar } from './TabBar';
 import { TabSafeArea } from './TabSafeArea';
+import { UnsavedChangesSheet } from './UnsavedChanges/UnsavedChangesSheet';
+import { useUnsavedChangesGuard } from './UnsavedChanges/useUnsavedChangesGuard';
 
 const Tabs = createBottomTabNavigator<MonitorTabParams>();
 
@@ -38,21 +41,27 @@ function renderTabBar(tabBarProps: BottomTabBarProps): ReactElement {
 
 export function MonitorTabs(): ReactElement {
   const isLandscape = useIsLandscape();
+  const { createTabListeners, sheetProps } = useUnsavedChangesGuard();
   return (
-    <Tabs.Navigator
-      // Going back from any tab returns to the Device List.
-      backBehavior="none"
-      tabBar={renderTabBar}
-      screenLayout={renderTabLayout}
-      screenOptions={{ headerShown: false, tabBarPosition: isLandscape ? 'left' : 'bottom' }}
-    >
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-      <Tabs.Screen
-        name="Graphs"
-        component={GraphsScreen}
-        options={{ headerRight: renderExportButton }}
-      />
-      <Tabs.Screen name="DeviceInfo" component={DeviceInfoScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        // Going back from any tab returns to the Device List.
+        backBehavior="none"
+        tabBar={renderTabBar}
+        screenLayout={renderTabLayout}
+        screenListeners={createTabListeners}
+        screenOptions={{ headerShown: false, tabBarPosition: isLandscape ? 'left' : 'bottom' }}
+      >
+        <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+        <Tabs.Screen
+          name="Graphs"
+          component={GraphsScreen}
+          options={{ headerRight: renderExportButton }}
+        />
+        <Tabs.Screen name="Configuration" component={ConfigurationScreen} />
+        <Tabs.Screen name="DeviceInfo" component={DeviceInfoScreen} />
+      </Tabs.Navigator>
+      <UnsavedChangesSheet {...sheetProps} />
+    </>
   );
 }

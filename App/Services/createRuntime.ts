@@ -1,4 +1,5 @@
 import { createAppStore, type AppStore } from '../Stores/createAppStore';
+import { ConfigSaver } from './Config/ConfigSaver';
 import type { DemoServices, PlatformServices } from './PlatformServices';
 import { ScreenWakeLock } from './ScreenWakeLock';
 import { BluetoothWatcher } from './Session/BluetoothWatcher';
@@ -15,6 +16,7 @@ export interface AppServices extends Pick<
   bluetooth: BluetoothWatcher;
   scanner: DeviceScanner;
   session: MonitorSession;
+  configSaver: ConfigSaver;
   screenWakeLock: ScreenWakeLock;
 }
 
@@ -36,6 +38,7 @@ export function createRuntime(supplied: SuppliedServices): Runtime {
       bluetooth,
       scanner,
       session,
+      configSaver: new ConfigSaver(store, session),
       fileSharer,
       pdfWriter,
       documentPicker,

@@ -5,7 +5,6 @@ import {
   createThemedStyles,
   FONT_FAMILIES,
   MAX_FONT_SCALE,
-  RADII,
   SIZES,
   SPACING,
   TEXT_STYLES,
@@ -14,6 +13,7 @@ import {
 import { FieldGroup } from './FieldGroup';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage } from './FieldMessage';
+import { useOutlineStyle } from './useOutlineStyle';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
   label: string;
@@ -48,25 +48,25 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const outlineStyle = useOutlineStyle({ isFocused, isInvalid: error !== undefined, disabled });
   return (
     <FieldGroup>
       <FieldLabel>{label}</FieldLabel>
-      <View
-        style={[
-          styles.outline,
-          isFocused && !disabled && styles.focusedOutline,
-          disabled && styles.disabledOutline,
-          error !== undefined && styles.invalidOutline,
-        ]}
-      >
+      <View style={outlineStyle}>
         {leading}
         <TextInput
           aria-label={accessibilityLabel}
           accessibilityHint={error ?? hint}
           editable={!disabled}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // Android's full-screen editor in landscape would hide the label and the error.
+          disableFullscreenUI
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, disabled && styles.disabledInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            disabled && styles.disabledInput,
+          ]}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -85,18 +85,6 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  outline: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: SIZES.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADII.input,
-    backgroundColor: colors.surface,
-  },
-  focusedOutline: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalidOutline: { borderColor: colors.critical, boxShadow: `0 0 0 1px ${colors.critical}` },
-  disabledOutline: { borderColor: colors.divider, backgroundColor: colors.surfaceMuted },
   input: {
     flex: 1,
     minWidth: SIZES.touchTarget,
@@ -105,6 +93,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_STYLES.title.fontSize,
     color: colors.text,
+    // The surrounding outline shows focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multilineInput: {
+    minHeight: 120,
+    maxHeight: 200,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
   },
   disabledInput: { color: colors.textSecondary },
 }));

@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 interface ToggleRowProps {
-  role: 'switch' | 'checkbox';
+  role: 'switch' | 'checkbox' | 'radio';
   label: string;
   /** Defaults to `label`, and must contain it. */
   accessibilityLabel?: string;
@@ -19,7 +19,7 @@ interface ToggleRowProps {
   onChange: (isChecked: boolean) => void;
 }
 
-/** A switch or checkbox whose whole row is the touch target. */
+/** A switch, checkbox or radio button whose whole row is the touch target. */
 export function ToggleRow({
   role,
   label,
@@ -31,6 +31,8 @@ export function ToggleRow({
   onChange,
 }: ToggleRowProps): ReactElement {
   const styles = useStyles();
+  const checkedColor = isChecked ? 'accent' : 'textSecondary';
+  const markColor = disabled ? 'outline' : checkedColor;
   return (
     <Touchable
       role={role}
@@ -41,10 +43,7 @@ export function ToggleRow({
       style={styles.row}
     >
       {role === 'checkbox' && (
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isChecked && !disabled ? 'accent' : 'textSecondary'}
-        />
+        <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={markColor} />
       )}
       {leading}
       <View style={styles.texts}>
@@ -59,6 +58,9 @@ export function ToggleRow({
           detail
         )}
       </View>
+      {role === 'radio' && (
+        <Icon name={isChecked ? 'radiobox-marked' : 'radiobox-blank'} color={markColor} />
+      )}
       {role === 'switch' && (
         <View style={[styles.track, isChecked && styles.onTrack, disabled && styles.disabledTrack]}>
           <View style={isChecked ? styles.onThumb : styles.offThumb}>

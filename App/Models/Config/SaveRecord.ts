@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import type { TransportErrorCode } from '../Connection';
 import type { ConfigSection } from '../DeviceConfig';
 import type { SectionConfig } from './Setting';
@@ -24,3 +26,16 @@ export type SaveRecord = SaveOutcome & {
   /** Session time at which the outcome became known. */
   ts: number;
 };
+
+/** Determines the outcome of an unconfirmed save from the value read after the reconnect. */
+export function resolveUnconfirmedSave(
+  record: SaveRecord,
+  actualValue: SectionConfig,
+  ts: number,
+): SaveRecord {
+  if (isEqual(actualValue, record.requestedValue)) {
+    return { ...record, result: 'verified', actualValue, ts };
+  }
+  const result = isEqual(actualValue, record.oldValue) ? 'notApplied' : 'mismatch';
+  return { ...record, result, actualValue, ts };
+}

@@ -12,3 +12,12 @@ export interface SaveConflict {
 
 /** What the user is told about a save. */
 export type SaveReport = SaveRecord | SaveConflict;
+
+export const SAVE_TITLES: Record<SaveReport['result'], string> = {
+  verified: 'Saved and verified',
+  mismatch: 'Device did not accept the change',
+  rejected: 'Device did not accept the change',
+  unconfirmed: 'The change may have been applied',
+  notApplied: 'The change was not applied',
+  conflict: 'Settings changed on the monitor',
+};

@@ -3,7 +3,7 @@ import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 
-import type { ConfigSection, DeviceConfig } from '../DeviceConfig';
+import type { ConfigSection, DeviceConfig, SpareOutput } from '../DeviceConfig';
 import type { ChannelTemperature, LiveValues } from '../LiveFrame';
 import { findSourceChannel } from './findSourceChannel';
 import { predictRelays, PROTECTIVE_RELAY_IDS, type ProtectiveRelayId } from './predictRelays';
@@ -54,13 +54,11 @@ export function filterRelayRisks(risks: SaveRisk[]): RelayRisk[] {
   return risks.filter(risk => risk.type === 'relaySwitch');
 }
 
-/** Returns the channel, or `max`, whose temperature switches the relay; null if there is none. */
-function getRelaySource(relayId: ProtectiveRelayId, config: DeviceConfig): number | 'max' | null {
-  if (relayId === 'alarm' || relayId === 'trip') {
-    return 'max';
-  }
-  const { source, channel } = config.outputs.spareOutputs[relayId === 'spare1' ? 0 : 1];
-  return source === 'alarm' || source === 'trip' ? 'max' : channel;
+/** Describes any protective relay in the terms of a spare output. */
+export function getRelayFunction(relayId: ProtectiveRelayId, config: DeviceConfig): SpareOutput {
+  return relayId === 'alarm' || relayId === 'trip'
+    ? { source: relayId, channel: null, setpointC: null }
+    : config.outputs.spareOutputs[relayId === 'spare1' ? 0 : 1];
 }
 
 /** Returns the readings that cause the relay switches in `risks`. */
@@ -70,8 +68,10 @@ export function findCausingReadings(
   values: LiveValues,
 ): ChannelTemperature[] {
   const { channelsEnabled } = requestedConfig.thermocouples;
-  const readings = filterRelayRisks(risks).map(({ relayId }) =>
-    findSourceChannel(getRelaySource(relayId, requestedConfig), values, channelsEnabled),
-  );
+  const readings = filterRelayRisks(risks).map(({ relayId }) => {
+    const { source, channel } = getRelayFunction(relayId, requestedConfig);
+    const followsHottest = source === 'alarm' || source === 'trip';
+    return findSourceChannel(followsHottest ? 'max' : channel, values, channelsEnabled);
+  });
   return uniqBy(compact(readings), 'index');
 }

@@ -1,5 +1,5 @@
 import type { ConfigSection, DeviceConfig } from '../DeviceConfig';
-import { CHANNEL_NUMBERS } from '../LiveFrame';
+import { CHANNEL_COUNT, CHANNEL_NUMBERS } from '../LiveFrame';
 import { getRelayLabel } from '../names';
 import { formatSetting, toTenths, UNIT_SYMBOLS, type TemperatureUnit } from '../temperature';
 import {
@@ -10,6 +10,7 @@ import {
   THRESHOLDS,
   type ThresholdSettings,
 } from './configSettings';
+import { formatList } from './formatList';
 import { getSettingValue, type NumberSetting, type Setting } from './Setting';
 
 /** A broken rule that relates several settings. */
@@ -78,19 +79,19 @@ function listChannelConsumers({
 function checkThermocouples(config: DeviceConfig): RuleViolation[] {
   const { channelsEnabled } = config.thermocouples;
   if (!channelsEnabled.includes(true)) {
+    // The last channel shows the message, which puts it directly below the list.
     const message = 'At least one channel must stay enabled';
-    return [{ setting: CHANNEL_SWITCHES[0], operands: [], message }];
+    return [{ setting: CHANNEL_SWITCHES[CHANNEL_COUNT - 1], operands: [], message }];
   }
   const consumers = listChannelConsumers(config);
   return CHANNEL_NUMBERS.flatMap(channelNumber => {
     const outputNames = consumers
       .filter(consumer => consumer.channelNumber === channelNumber)
-      .map(({ name }) => name)
-      .join(' and ');
-    if (channelsEnabled[channelNumber - 1] || outputNames === '') {
+      .map(({ name }) => name);
+    if (channelsEnabled[channelNumber - 1] || outputNames.length === 0) {
       return [];
     }
-    const message = `Channel ${channelNumber} feeds ${outputNames}. Change that in Outputs first`;
+    const message = `Channel ${channelNumber} feeds ${formatList(outputNames)}, so it must stay enabled`;
     return [{ setting: CHANNEL_SWITCHES[channelNumber - 1], operands: [], message }];
   });
 }
@@ -101,7 +102,7 @@ function checkOutputs(config: DeviceConfig, unit: TemperatureUnit): RuleViolatio
     .map(({ setting, channelNumber, name }): RuleViolation => ({
       setting,
       operands: [],
-      message: `Channel ${channelNumber} is disabled and cannot feed ${name}. Enable it in Thermocouples first`,
+      message: `Channel ${channelNumber} is disabled in Thermocouples, so it cannot feed ${name}`,
     }));
   const { min, max } = ANALOG_OUTPUT;
   if (getTenths(max, config) - getTenths(min, config) < toTenths(MIN_ANALOG_SPAN_C)) {

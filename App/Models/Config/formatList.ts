@@ -1,0 +1,6 @@
+/** Joins items as English prose: "A", "A and B", "A, B and C". */
+export function formatList(items: readonly string[]): string {
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
+    : items.join('');
+}
