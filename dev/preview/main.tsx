@@ -4,6 +4,8 @@ import { App } from '../../App/App';
 import iconUrl from '../../App/Assets/Icon/icon.svg';
 import { createRuntime } from '../../App/Services/createRuntime';
 import { createPreviewServices } from './createPreviewServices';
+import type { PreviewWindow } from './PreviewWindow';
+import { setFontScale } from './setFontScale';
 import { Workbench } from './Workbench/Workbench';
 
 /** Equals the breakpoint in Workbench.css. The phone frame is narrower in both orientations. */
@@ -17,6 +19,7 @@ const root = createRoot(container);
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   root.render(<Workbench />);
 } else {
+  (window as PreviewWindow).setFontScale = setFontScale;
   container.className = 'phone-screen';
   root.render(<App {...createRuntime(createPreviewServices())} />);
 }

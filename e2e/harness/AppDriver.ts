@@ -1,4 +1,4 @@
-import type { Download, Locator, Page } from '@playwright/test';
+import type { Download, FrameLocator, Locator, Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 import type { FakeServices, FakeServicesOptions } from '../../dev/FakeServices';
@@ -15,7 +15,11 @@ export type TabName = 'Dashboard' | 'Graphs' | 'Configuration' | 'Device Info';
 
 /** Operates the preview as a user would. The clock is paused: only these methods advance it. */
 export class AppDriver {
-  constructor(private readonly page: Page) {}
+  /** `screen` contains the app: the page itself or, in a wide window, the phone frame. */
+  constructor(
+    private readonly page: Page,
+    readonly screen: Page | FrameLocator,
+  ) {}
 
   /** Loads the preview. Without `options.storage`, stored data is in the browser's localStorage. */
   async launch(options: FakeServicesOptions = {}): Promise<void> {
@@ -61,7 +65,7 @@ export class AppDriver {
 
   /** A string must equal the whole accessible name. */
   pressButton(name: string | RegExp): Promise<void> {
-    return this.pressElement(this.page.getByRole('button', { name, exact: true }));
+    return this.pressElement(this.screen.getByRole('button', { name, exact: true }));
   }
 
   async longPressElement(locator: Locator): Promise<void> {
@@ -74,12 +78,12 @@ export class AppDriver {
 
   /** Replaces the text of the field whose accessible name is `label`. */
   async enterText(label: string | RegExp, text: string): Promise<void> {
-    await this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
+    await this.screen.getByRole('textbox', { name: label, exact: true }).fill(text);
     await this.waitForReaction();
   }
 
   openTab(name: TabName): Promise<void> {
-    return this.pressElement(this.page.getByRole('tab', { name }));
+    return this.pressElement(this.screen.getByRole('tab', { name }));
   }
 
   /** Presses the Device List row whose label starts with `name`, and waits for the Dashboard. */
@@ -88,9 +92,14 @@ export class AppDriver {
     await this.advanceTime(CONNECT_DURATION_MS);
   }
 
-  async scanAndConnect(name: string = SAMPLE_MONITORS[0].serial): Promise<void> {
+  /** Returns when the monitors in range are listed. The scan is still running. */
+  async scanForMonitors(): Promise<void> {
     await this.pressButton('Scan');
     await this.advanceTime(DISCOVERY_DURATION_MS);
+  }
+
+  async scanAndConnect(name: string = SAMPLE_MONITORS[0].serial): Promise<void> {
+    await this.scanForMonitors();
     await this.connectToMonitor(name);
   }
 

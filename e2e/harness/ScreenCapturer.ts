@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { expect, type CDPSession, type Page } from '@playwright/test';
 
+import { TRANSITION_DURATION_MS } from '../../App/Theme/layout';
+import type { PreviewWindow } from '../../dev/preview/PreviewWindow';
 import { auditScreen } from './auditScreen';
 import { scaleText } from './scaleText';
 import { DEFAULT_VARIANT, selectVariants, type Variant } from './variants';
@@ -14,12 +16,17 @@ export interface CaptureOptions {
 }
 
 export class ScreenCapturer {
+  private colorScheme = DEFAULT_VARIANT.colorScheme;
+
   constructor(
     private readonly page: Page,
     private readonly devTools: CDPSession,
   ) {}
 
-  /** Writes `<name>.<variant>.png` for each variant. An audit failure fails the test at its end. */
+  /**
+   * Writes `<name>.<variant>.png` for each variant, which advances the clock by about 1.5 s. An
+   * audit failure fails the test at its end.
+   */
   async captureScreen(name: string, { isFullLength = false }: CaptureOptions = {}): Promise<void> {
     const variantNamesByDefect = new Map<string, string[]>();
     await this.page.mouse.move(0, 0);
@@ -44,12 +51,20 @@ export class ScreenCapturer {
 
   private async applyVariant({ layout, colorScheme }: Variant): Promise<void> {
     await scaleText(this.page, 1);
+    await this.page.evaluate(
+      fontScale => (window as PreviewWindow).setFontScale?.(fontScale),
+      layout.textScale,
+    );
     await this.page.setViewportSize(layout.viewport);
     await this.page.emulateMedia({ colorScheme });
     await this.devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: layout.safeAreaInsets,
     });
     await waitForLayout(this.page);
+    if (colorScheme !== this.colorScheme) {
+      this.colorScheme = colorScheme;
+      await this.page.clock.runFor(TRANSITION_DURATION_MS);
+    }
     if (layout.textScale !== 1) {
       await scaleText(this.page, layout.textScale);
       await waitForLayout(this.page);

@@ -9,12 +9,16 @@ const START_TIME = new Date('2026-03-12T14:05:00-05:00');
 const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web';
 
 interface Fixtures {
+  /** Set it together with a viewport that is wide enough for the control panel. */
+  hasPhoneFrame: boolean;
   app: AppDriver;
   captureScreen: ScreenCapturer['captureScreen'];
 }
 
 export const test = baseTest.extend<Fixtures>({
-  app: async ({ page }, provideFixture) => {
+  hasPhoneFrame: [false, { option: true }],
+
+  app: async ({ page, hasPhoneFrame }, provideFixture) => {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
@@ -27,7 +31,7 @@ export const test = baseTest.extend<Fixtures>({
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt(START_TIME);
 
-    await provideFixture(new AppDriver(page));
+    await provideFixture(new AppDriver(page, hasPhoneFrame ? page.frameLocator('iframe') : page));
     expect(errors, 'Errors in the page').toEqual([]);
   },
 

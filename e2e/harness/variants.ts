@@ -41,8 +41,8 @@ const LAYOUTS: Layout[] = [
   { ...PHONE_LAYOUT, name: 'large-text', textScale: 2 },
 ];
 
-const VARIANTS: Variant[] = LAYOUTS.flatMap(layout =>
-  (['light', 'dark'] as const).map(colorScheme => ({
+const VARIANTS: Variant[] = (['light', 'dark'] as const).flatMap(colorScheme =>
+  LAYOUTS.map(layout => ({
     name: `${layout.name}-${colorScheme}`,
     layout,
     colorScheme,
