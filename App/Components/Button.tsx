@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     maxWidth: '100%',
     minHeight: SIZES.control,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADII.control,

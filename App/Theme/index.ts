@@ -2,4 +2,4 @@ export * from './layout';
 export * from './palette';
 export * from './ThemeContext';
 export * from './typography';
-export * from './useIsLandscape';
+export * from './windowSize';

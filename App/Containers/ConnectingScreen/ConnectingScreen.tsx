@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppHeader } from '../../Components/AppHeader';
 import { Button } from '../../Components/Button';
@@ -17,14 +18,19 @@ import {
   selectIsDemo,
 } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
+import { useIsLandscape } from '../../Theme';
+import { useStyles } from './ConnectingScreenStyle';
 import { ConnectSteps } from './ConnectSteps';
 
 export function ConnectingScreen({ navigation }: StackScreenProps<'Connecting'>): ReactElement {
+  const styles = useStyles();
+  const isLandscape = useIsLandscape();
   const { bluetooth, session } = useServices();
   const connection = useAppSelector(selectConnectionState);
   const displayName = useAppSelector(selectDisplayName);
   const hasSession = useAppSelector(selectHasSession);
   const isDemo = useAppSelector(selectIsDemo);
+  const hasFailed = connection.status === 'failed';
 
   useEffect(() => {
     if (hasSession) {
@@ -35,47 +41,40 @@ export function ConnectingScreen({ navigation }: StackScreenProps<'Connecting'>)
   // Returning to the Device List cancels the attempt.
   const cancelConnection = (): void => navigation.goBack();
   const cancelButton = <Button label="Cancel" variant="secondary" onPress={cancelConnection} />;
-
-  if (connection.status === 'failed') {
-    return (
-      <>
-        <AppHeader title="Not connected" onBack={cancelConnection} />
-        <ScreenContent hasFooter>
-          <EmptyState
-            icon="bluetooth-off"
-            tone="warning"
-            title={displayName}
-            message="Could not connect."
-            isCentered={false}
-          />
-          <FailureNotice
-            failure={FAILURE_MESSAGES[connection.reason]}
-            onOpenSettings={page => bluetooth.openSystemSettings(page)}
-          />
-        </ScreenContent>
-        <ScreenFooter>
-          <ButtonRow
-            secondary={cancelButton}
-            primary={<Button label="Retry" icon="refresh" onPress={() => session.reconnect()} />}
-          />
-        </ScreenFooter>
-      </>
-    );
-  }
+  const retryButton = <Button label="Retry" icon="refresh" onPress={() => session.reconnect()} />;
+  const progressMessage = isDemo ? 'Starting the simulator.' : 'Stay close to the monitor.';
 
   return (
     <>
-      <AppHeader title="Connecting" onBack={cancelConnection} />
+      <AppHeader title={hasFailed ? 'Not connected' : 'Connecting'} onBack={cancelConnection} />
       <ScreenContent hasFooter>
-        <EmptyState
-          icon="thermometer-bluetooth"
-          title={displayName}
-          message={isDemo ? 'Starting the simulator.' : 'Stay close to the monitor.'}
-          isCentered={false}
-        />
-        <ConnectSteps currentStep={connection.status === 'connecting' ? connection.step : null} />
+        <View style={isLandscape ? styles.landscapeBody : styles.portraitBody}>
+          <View style={isLandscape && styles.column}>
+            <EmptyState
+              icon={hasFailed ? 'bluetooth-off' : 'thermometer-bluetooth'}
+              tone={hasFailed ? 'warning' : 'info'}
+              title={displayName}
+              message={hasFailed ? 'Could not connect.' : progressMessage}
+              isCentered={false}
+            />
+          </View>
+          <View style={isLandscape && styles.column}>
+            {hasFailed ? (
+              <FailureNotice
+                failure={FAILURE_MESSAGES[connection.reason]}
+                onOpenSettings={page => bluetooth.openSystemSettings(page)}
+              />
+            ) : (
+              <ConnectSteps
+                currentStep={connection.status === 'connecting' ? connection.step : null}
+              />
+            )}
+          </View>
+        </View>
       </ScreenContent>
-      <ScreenFooter>{cancelButton}</ScreenFooter>
+      <ScreenFooter>
+        {hasFailed ? <ButtonRow secondary={cancelButton} primary={retryButton} /> : cancelButton}
+      </ScreenFooter>
     </>
   );
 }

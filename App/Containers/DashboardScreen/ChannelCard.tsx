@@ -15,6 +15,7 @@ import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { useAppSelector, useFocusedSelector } from '../../Stores/hooks';
 import { selectIsStale, selectLatestFrame } from '../../Stores/Live/selectors';
+import { useIsNarrow, useIsTablet } from '../../Theme';
 import { ChannelSparkline } from './ChannelSparkline';
 import { useStyles } from './DashboardScreenStyle';
 import { describeChannel } from './describeChannel';
@@ -27,6 +28,8 @@ interface ChannelCardProps {
 
 export function ChannelCard({ channelNumber, onPress }: ChannelCardProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const isTablet = useIsTablet();
   const unit = useAppSelector(selectTempUnit);
   const config = useAppSelector(selectDeviceConfig);
   const isStale = useFocusedSelector(selectIsStale);
@@ -36,6 +39,7 @@ export function ChannelCard({ channelNumber, onPress }: ChannelCardProps): React
   ) ?? { index: channelNumber, tempC: null, peakC: null, fault: 'none' };
   const { tempC, peakC, fault } = reading;
   const level = tempC === null ? 'normal' : getThresholdLevel(tempC, config.thresholds);
+  const readingLineStyle = [styles.readingLine, isTablet && styles.tabletReadingLine];
   const faultColor = isStale ? 'textSecondary' : 'warning';
 
   return (
@@ -45,6 +49,7 @@ export function ChannelCard({ channelNumber, onPress }: ChannelCardProps): React
       onPress={onPress}
       style={[
         styles.channelCard,
+        isNarrow && styles.narrowChannelCard,
         !isStale && (fault !== 'none' || level === 'alarm') && styles.warningCard,
         !isStale && level === 'trip' && styles.criticalCard,
       ]}
@@ -60,7 +65,7 @@ export function ChannelCard({ channelNumber, onPress }: ChannelCardProps): React
         </AppText>
       </View>
       {fault === 'none' ? (
-        <View style={styles.readingLine}>
+        <View style={readingLineStyle}>
           <Reading
             value={tempC === null ? null : formatReading(tempC, unit)}
             unitSymbol={UNIT_SYMBOLS[unit]}
@@ -72,7 +77,7 @@ export function ChannelCard({ channelNumber, onPress }: ChannelCardProps): React
           </View>
         </View>
       ) : (
-        <View style={styles.readingLine}>
+        <View style={readingLineStyle}>
           <Icon name="alert" size={22} color={faultColor} />
           <AppText
             variant={fault === 'badConnection' ? 'title' : 'display'}

@@ -7,13 +7,14 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
   },
   shrinkingText: { flexShrink: 1 },
 
   hottestCard: { flexGrow: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
 
   channelCard: { ...createCardStyle(colors), flexGrow: 1, paddingVertical: SPACING.sm },
+  narrowChannelCard: { paddingHorizontal: SPACING.sm },
   warningCard: { borderColor: colors.warning, backgroundColor: colors.warningBackground },
   criticalCard: { borderColor: colors.critical, backgroundColor: colors.criticalBackground },
   channelTitle: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
@@ -24,7 +25,8 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
     minHeight: TEXT_STYLES.reading.lineHeight,
   },
-  sparkline: { flex: 1, height: 28 },
+  tabletReadingLine: { minHeight: 128 },
+  sparkline: { flex: 1, alignSelf: 'stretch', marginVertical: SPACING.xs },
 
   disabledCard: {
     flexGrow: 1,

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../../Components/Icon';
 import { ListRow } from '../../Components/ListRow';
 import { formatSignal } from '../../Helpers/formatSignal';
 import type { ConnectionTarget } from '../../Models/Connection';
-import { MAX_BAR_FONT_SCALE, type ColorName } from '../../Theme';
+import { MAX_BAR_FONT_SCALE, useIsNarrow, type ColorName } from '../../Theme';
 import { useStyles } from './DeviceListScreenStyle';
 
 export type Monitor = Omit<ConnectionTarget, 'isDemo'>;
@@ -40,6 +40,7 @@ export function DeviceRow({
   onPress,
 }: DeviceRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const signalLabel = rssi === null ? '' : `, signal ${formatSignal(rssi)}`;
   return (
     <ListRow
@@ -49,9 +50,11 @@ export function DeviceRow({
       accessibilityLabel={`${name}, ${detail}${signalLabel}`}
       onPress={onPress}
       leading={
-        <View style={styles.deviceIcon}>
-          <Icon name="thermometer-bluetooth" color="accent" />
-        </View>
+        isNarrow ? undefined : (
+          <View style={styles.deviceIcon}>
+            <Icon name="thermometer-bluetooth" color="accent" />
+          </View>
+        )
       }
       trailing={
         <View style={styles.rowEnd}>

@@ -22,7 +22,8 @@ export function RememberedSection({ onOpen }: { onOpen: OpenMonitor }): ReactEle
               <RememberedRow
                 key={device.id}
                 device={device}
-                onOpen={onOpen}
+                // The release that ends a long-press is not a tap.
+                onOpen={monitor => !menuDevice && onOpen(monitor)}
                 onOpenMenu={() => setMenuDevice(device)}
               />
             ))}
