@@ -245,6 +245,16 @@ describe('only on Android', () => {
       await expect(runUntilSettled(transport.scan(100, jest.fn()))).resolves.toBeUndefined();
     });
 
+    test('runs at most once in 10 s', async () => {
+      toggleBluetooth();
+      monitor.powerOff();
+
+      trackPromise(transport.connect(monitor.id));
+      await jest.advanceTimersByTimeAsync(15_000);
+
+      expect(blePlxModule.startDeviceScan).toHaveBeenCalledTimes(2);
+    });
+
     test('stops when the attempt is cancelled', async () => {
       toggleBluetooth();
       monitor.powerOff();
