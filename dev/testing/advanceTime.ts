@@ -3,16 +3,34 @@ import { act } from '@testing-library/react-native';
 const MIN_STEP_MS = 100;
 const MAX_STEP_COUNT = 10;
 
+/** Rendering dominates the cost of a long duration, so only its end is rendered frame by frame. */
+const MAX_RENDERED_DURATION_MS = 60_000;
+
 /** Longer than a modal's animation or a save, and shorter than any timeout of the app. */
 const SETTLE_DURATION_MS = 600;
 
-/**
- * Advances the fake timers. React renders after each of at most ten steps, which keeps long
- * durations fast while effects still get to start timers of their own.
- */
+// Read before a test installs fake timers.
+const realNextTick = process.nextTick;
+
+/** Runs timers and promise callbacks without yielding to the event loop, so React renders once. */
+function fastForward(durationMs: number): Promise<void> {
+  return act(async () => {
+    let hasElapsed = false;
+    setTimeout(() => (hasElapsed = true), durationMs);
+    while (!hasElapsed) {
+      await new Promise(realNextTick);
+      jest.advanceTimersToNextTimer();
+    }
+  });
+}
+
+/** Advances the fake timers in steps, after each of which React runs its pending effects. */
 export async function advanceTime(durationMs: number): Promise<void> {
-  const stepMs = Math.max(MIN_STEP_MS, Math.ceil(durationMs / MAX_STEP_COUNT));
-  let remainingMs = durationMs;
+  let remainingMs = Math.min(durationMs, MAX_RENDERED_DURATION_MS);
+  if (durationMs > remainingMs) {
+    await fastForward(durationMs - remainingMs);
+  }
+  const stepMs = Math.max(MIN_STEP_MS, Math.ceil(remainingMs / MAX_STEP_COUNT));
   do {
     const currentStepMs = Math.min(stepMs, remainingMs);
     await act(() => jest.advanceTimersByTimeAsync(currentStepMs));
