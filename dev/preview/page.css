@@ -38,3 +38,8 @@ body {
 .phone-screen * {
   scrollbar-width: none;
 }
+
+/* The app's text fields draw their own focus state. */
+.phone-screen :is(input, textarea) {
+  outline: none;
+}
