@@ -1,5 +1,5 @@
 // Builds the release bundle of each platform, checks its contents and compiles it to Hermes bytecode.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join, relative, sep } from 'node:path';
@@ -26,8 +26,17 @@ function findPackageDirectory(packageName) {
   return dirname(createRequire(import.meta.url).resolve(`${packageName}/package.json`));
 }
 
+function exitWithError(message) {
+  console.error(message);
+  process.exit(1);
+}
+
 function runCommand(executablePath, args) {
-  execFileSync(executablePath, args, { cwd: projectDirectory, stdio: 'inherit' });
+  const result = spawnSync(executablePath, args, { cwd: projectDirectory, stdio: 'inherit' });
+  if (result.status !== 0) {
+    const cause = result.error?.message ?? result.signal ?? `exit status ${result.status}`;
+    exitWithError(`${executablePath} ${args.join(' ')} failed: ${cause}`);
+  }
 }
 
 function buildBundle(platform, bundlePath, sourceMapPath) {
@@ -41,6 +50,7 @@ function buildBundle(platform, bundlePath, sourceMapPath) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${dirname(bundlePath)}`,
   ]);
 }
 
@@ -49,7 +59,7 @@ function assertNoForbiddenSources(sourceMapPath) {
     .sources.map(sourcePath => relative(projectDirectory, sourcePath).replaceAll(sep, '/'))
     .filter(sourcePath => FORBIDDEN_SOURCE_PATTERNS.some(pattern => pattern.test(sourcePath)));
   if (forbiddenPaths.length > 0) {
-    throw new Error(
+    exitWithError(
       `${sourceMapPath} lists modules that must not ship:\n${forbiddenPaths.join('\n')}`,
     );
   }
