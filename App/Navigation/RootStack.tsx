@@ -64,10 +64,14 @@ export function RootStack(): ReactElement {
           <Stack.Screen
             name="ChannelGraph"
             component={ChannelGraphScreen}
-            options={({ route }) => ({
-              title: `Channel ${route.params.channelNumber}`,
-              headerRight: renderExportButton,
-            })}
+            layout={({ route, children }) => (
+              <MonitorScreenLayout
+                title={`Channel ${route.params.channelNumber}`}
+                actions={renderExportButton()}
+              >
+                {children}
+              </MonitorScreenLayout>
+            )}
           />
           <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Report' }} />
         </Stack.Group>

@@ -85,14 +85,16 @@ export function Chart(props: ChartProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   return (
     <Card style={styles.card}>
-      <PlotTitle title="Temperature" unitSymbol={UNIT_SYMBOLS[unit]}>
-        <ChartTime
-          endTs={sampleWindow.endTs}
-          isStale={isStale}
-          cursorTs={cursorSample?.ts ?? null}
-          onCursorClear={() => onCursorChange(null)}
-        />
-      </PlotTitle>
+      <View style={styles.title}>
+        <PlotTitle title="Temperature" unitSymbol={UNIT_SYMBOLS[unit]}>
+          <ChartTime
+            endTs={sampleWindow.endTs}
+            isStale={isStale}
+            cursorTs={cursorSample?.ts ?? null}
+            onCursorClear={() => onCursorChange(null)}
+          />
+        </PlotTitle>
+      </View>
       <View testID="chart" onLayout={handleLayout} style={styles.body}>
         {size && <ChartBody {...props} width={size.width} />}
       </View>
@@ -102,5 +104,7 @@ export function Chart(props: ChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingTop: 0, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  // The cursor's button overlaps the plot's empty top inset, which leaves more height for data.
+  title: { zIndex: 1, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
   body: { flexGrow: 1, minHeight: 1 },
 });

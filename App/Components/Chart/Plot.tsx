@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
@@ -15,7 +16,9 @@ import { ThresholdLabels, ThresholdLines } from './ThresholdLines';
 import { useLayoutSize } from './useLayoutSize';
 import { ValueAxis } from './ValueAxis';
 
-const MIN_TICK_SPACING = 32;
+const MIN_TICK_SPACING = 28;
+const MIN_INTERVAL_COUNT = 2;
+const MAX_INTERVAL_COUNT = 9;
 
 interface PlotProps {
   traces: readonly Trace[];
@@ -45,7 +48,7 @@ function PlotContent({
   const dataHeight = height - 2 * PLOT_INSET;
   const valueScale = createValueScale(
     { min: convertValue(range.min), max: convertValue(range.max) },
-    Math.max(2, dataHeight / (MIN_TICK_SPACING * fontScale)),
+    clamp(dataHeight / (MIN_TICK_SPACING * fontScale), MIN_INTERVAL_COUNT, MAX_INTERVAL_COUNT),
   );
 
   const { min, max } = valueScale;
@@ -57,13 +60,13 @@ function PlotContent({
     }),
     [originTs, msPerPoint, min, max, dataHeight, convertValue],
   );
-  const thresholdProps = { marks, getY: projection.getY, left, width: timeScale.width };
+  const thresholdProps = { marks, getY: projection.getY, left };
 
   return (
     <>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <ValueAxis {...valueScale} width={width} height={height} />
-        <ThresholdLines {...thresholdProps} />
+        <ThresholdLines {...thresholdProps} width={timeScale.width} />
         <PlotLines
           traces={traces}
           projection={projection}
@@ -72,7 +75,7 @@ function PlotContent({
           isStale={isStale}
         />
       </Svg>
-      <ThresholdLabels {...thresholdProps} />
+      <ThresholdLabels {...thresholdProps} maxY={height - PLOT_INSET} />
       {cursorSample && (
         <CursorMarks
           sample={cursorSample}

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Line } from 'react-native-svg';
 
-import { groupOverlappingMarks, type ThresholdMark } from '../../Models/Chart/ThresholdMark';
+import { spreadLabels, type ThresholdMark } from '../../Models/Chart/ThresholdMark';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -25,7 +24,6 @@ interface ThresholdProps {
   marks: readonly ThresholdMark[];
   getY: (valueC: number) => number;
   left: number;
-  width: number;
 }
 
 /** SVG content: a dashed line for each mark. */
@@ -34,7 +32,7 @@ export const ThresholdLines = memo(function ThresholdLinesView({
   getY,
   left,
   width,
-}: ThresholdProps): ReactElement[] {
+}: ThresholdProps & { width: number }): ReactElement[] {
   const { colors } = useTheme();
   return marks.map(({ name, valueC }) => (
     <Line
@@ -49,44 +47,36 @@ export const ThresholdLines = memo(function ThresholdLinesView({
   ));
 });
 
-/** An overlay with each label on its own line. Labels that would overlap share a row. */
+/** An overlay with a label at the left end of each line, where it covers only the oldest data. */
 export const ThresholdLabels = memo(function ThresholdLabelsView({
   marks,
   getY,
   left,
-  width,
-}: ThresholdProps): ReactElement[] {
+  maxY,
+}: ThresholdProps & { maxY: number }): ReactElement[] {
   const styles = useStyles();
   const labelHeight = TEXT_STYLES.caption.lineHeight * useChartFontScale();
-  return groupOverlappingMarks(marks, getY, labelHeight).map(group => {
-    const rowY = getY(group[0].valueC);
-    return (
-      <View key={group[0].name} style={[styles.row, { left, width, top: rowY - labelHeight / 2 }]}>
-        {group.map(({ name, valueC, label }) => (
-          <AppText
-            key={name}
-            variant="caption"
-            weight="medium"
-            color={MARK_COLORS[name]}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={[styles.label, { marginTop: getY(valueC) - rowY }]}
-          >
-            {label}
-          </AppText>
-        ))}
-      </View>
-    );
-  });
+  const lineYs = marks.map(mark => getY(mark.valueC));
+  const labelYs = spreadLabels(lineYs, labelHeight, maxY);
+  return marks.map(({ name, label }, index) => (
+    <AppText
+      key={name}
+      variant="caption"
+      weight="medium"
+      color={MARK_COLORS[name]}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={[styles.label, { left, top: labelYs[index] - labelHeight / 2 }]}
+    >
+      {label}
+    </AppText>
+  ));
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    position: 'absolute',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: SPACING.sm,
-  },
   // Translucent, so that a line behind the label stays traceable.
-  label: { paddingHorizontal: SPACING.xs, backgroundColor: `${colors.surface}D9` },
+  label: {
+    position: 'absolute',
+    paddingHorizontal: SPACING.xs,
+    backgroundColor: `${colors.surface}D9`,
+  },
 }));

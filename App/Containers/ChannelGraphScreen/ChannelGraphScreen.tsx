@@ -10,9 +10,7 @@ import { useChartState } from '../Graphs/useChartState';
 import { useScreenWakeLock } from '../useScreenWakeLock';
 import { ChannelSummary } from './ChannelSummary';
 
-export function ChannelGraphScreen({
-  route,
-}: StackScreenProps<'ChannelGraph'>): ReactElement {
+export function ChannelGraphScreen({ route }: StackScreenProps<'ChannelGraph'>): ReactElement {
   const { channelNumber } = route.params;
   useScreenWakeLock();
   const chartState = useChartState();

@@ -19,6 +19,8 @@ interface ChannelStatusProps {
   thresholds: ThresholdsConfig;
   unit: TemperatureUnit;
   isStale: boolean;
+  /** The status is always that of the latest frame, and says so beside a cursor's value. */
+  hasCursor: boolean;
 }
 
 function describeStatus({ channel, thresholds, unit }: ChannelStatusProps): {
@@ -36,7 +38,7 @@ function describeStatus({ channel, thresholds, unit }: ChannelStatusProps): {
   }
   return {
     ...LEVEL_TONES[getThresholdLevel(tempC, thresholds)],
-    text: `${describeThresholdMargin(tempC, thresholds, unit)} · No sensor fault`,
+    text: `${describeThresholdMargin(tempC, thresholds, unit)}. No sensor fault.`,
   };
 }
 
@@ -52,7 +54,7 @@ export function ChannelStatus(props: ChannelStatusProps): ReactElement {
         color={props.isStale ? 'textSecondary' : 'text'}
         style={styles.lineText}
       >
-        {text}
+        {props.hasCursor ? `Latest: ${text}` : text}
       </AppText>
     </View>
   );

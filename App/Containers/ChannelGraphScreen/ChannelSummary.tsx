@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
 import { ChannelBadge } from '../../Components/ChannelBadge';
+import { Grid } from '../../Components/Grid';
 import { formatClockTime } from '../../Helpers/formatTime';
 import {
   formatSeriesValue,
@@ -21,6 +22,8 @@ import { LEVEL_COLORS } from '../DashboardScreen/levelColors';
 import { ChannelFigure } from './ChannelFigure';
 import { useStyles } from './ChannelGraphScreenStyle';
 import { ChannelStatus } from './ChannelStatus';
+
+const MIN_FIGURE_WIDTH = 120;
 
 interface ChannelSummaryProps {
   channelNumber: number;
@@ -50,7 +53,7 @@ export function ChannelSummary({ channelNumber, cursorSample }: ChannelSummaryPr
           {names.channels[channelNumber - 1]}
         </AppText>
       </View>
-      <View style={styles.figures}>
+      <Grid columnCounts={[2]} minCellWidth={MIN_FIGURE_WIDTH}>
         <ChannelFigure
           caption={sample && isPast ? `At ${formatClockTime(sample.ts)}` : 'Reading'}
           reading={sample ? getSeriesReading(series, sample, unit) : MISSING_READING}
@@ -63,9 +66,15 @@ export function ChannelSummary({ channelNumber, cursorSample }: ChannelSummaryPr
           reading={formatSeriesValue(series, channel?.peakC ?? null, unit)}
           isStale={isStale}
         />
-      </View>
+      </Grid>
       {channel && channelsEnabled[channelNumber - 1] && (
-        <ChannelStatus channel={channel} thresholds={thresholds} unit={unit} isStale={isStale} />
+        <ChannelStatus
+          channel={channel}
+          thresholds={thresholds}
+          unit={unit}
+          isStale={isStale}
+          hasCursor={cursorSample !== null}
+        />
       )}
     </Card>
   );

@@ -65,7 +65,6 @@ function ExportButton(): ReactElement {
   );
 }
 
-/** For a screen's `headerRight` option. */
 export function renderExportButton(): ReactElement {
   return <ExportButton />;
 }

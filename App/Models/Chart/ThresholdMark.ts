@@ -31,19 +31,19 @@ export function listThresholdMarks(
   return sortBy(marks, mark => -mark.valueC);
 }
 
-/** Groups neighboring `marks` whose labels would overlap, so that they can be set side by side. */
-export function groupOverlappingMarks(
-  marks: readonly ThresholdMark[],
-  getY: (valueC: number) => number,
+/**
+ * Returns the center of each label: at its line in `lineYs`, which is ascending, or moved just far
+ * enough that no two labels overlap and none is below `maxY`.
+ */
+export function spreadLabels(
+  lineYs: readonly number[],
   labelHeight: number,
-): ThresholdMark[][] {
-  const groups: ThresholdMark[][] = [];
-  marks.forEach((mark, index) => {
-    if (index > 0 && getY(mark.valueC) - getY(marks[index - 1].valueC) < labelHeight) {
-      groups[groups.length - 1].push(mark);
-    } else {
-      groups.push([mark]);
-    }
+  maxY: number,
+): number[] {
+  let previousY = -Infinity;
+  return lineYs.map((lineY, index) => {
+    const remainingHeight = (lineYs.length - 1 - index) * labelHeight;
+    previousY = Math.min(Math.max(lineY, previousY + labelHeight), maxY - remainingHeight);
+    return previousY;
   });
-  return groups;
 }

@@ -23,9 +23,8 @@ export function createValueScale(values: ValueRange, maxIntervalCount: number): 
 }
 
 export function listValueTicks({ min, max, tickStep }: ValueScale): number[] {
-  return range(Math.ceil(min / tickStep), Math.floor(max / tickStep) + 1).map(
-    tickIndex => tickIndex * tickStep,
-  );
+  const ticks = range(Math.floor(min / tickStep) * tickStep, max + tickStep, tickStep);
+  return ticks.filter(tick => tick >= min && tick <= max);
 }
 
 /** Widens `values` about its middle to at least `minSpan`. */
