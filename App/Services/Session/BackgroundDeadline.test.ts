@@ -5,6 +5,7 @@ import {
   SessionFixture,
 } from '../../../dev/testing/session/SessionFixture';
 import { BACKGROUND_TIMEOUT_MS } from '../../Models/Connection';
+import { STALE_TIMEOUT_MS } from '../../Models/LiveFrame';
 import { encodeLiveFrame } from '../../Protocol/liveFrameCodec';
 import { selectIsStale, selectLatestFrame } from '../../Stores/Live/selectors';
 
@@ -161,6 +162,25 @@ describe('while timers are paused, as on Android', () => {
     monitor.dropLink();
 
     expect(app.getState()).toEqual(BACKGROUND_DISCONNECT);
+  });
+
+  test('an overdue timer ends the link before the foreground event arrives', async () => {
+    monitor.flags.hasStalledFrames = true;
+    advanceWallClock(BACKGROUND_TIMEOUT_MS);
+
+    await advanceTime(STALE_TIMEOUT_MS);
+
+    expect(app.getState()).toEqual(BACKGROUND_DISCONNECT);
+  });
+
+  test('a connection that completes after the deadline starts no session', async () => {
+    app.session.disconnect();
+    app.requestConnection(monitor);
+    advanceWallClock(BACKGROUND_TIMEOUT_MS);
+
+    await advanceTime(1_000);
+
+    expect(app.getState()).toEqual({ status: 'failed', reason: 'backgroundTimeout' });
   });
 
   test('a return after the deadline ends a link that had no event', () => {

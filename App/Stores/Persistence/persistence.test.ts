@@ -46,7 +46,7 @@ let storage;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  storage = new FakeKeyValueStorage(VERSION_1_ITEMS);
+  storage = new FakeKeyValueStorage({ items: VERSION_1_ITEMS });
 });
 
 afterEach(() => jest.clearAllTimers());
