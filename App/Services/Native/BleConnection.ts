@@ -34,7 +34,7 @@ export class BleConnection {
     readonly deviceId: string,
   ) {}
 
-  /** Repeats the attempt after transient errors, until it succeeds or `close` is called. */
+  /** Repeats the attempt after each transient error. Rejects on any other error, or on `close`. */
   open(options: OpenOptions): Promise<void> {
     return new Promise((resolve, reject) => {
       this.rejectOpen = reject;

@@ -16,7 +16,7 @@ const CONNECTED = { status: 'connected' };
 
 let phone, monitor, appLifecycle, store, session, scanner;
 
-async function launch(platform, options?) {
+async function launchSession(platform, options?) {
   jest.useFakeTimers();
   const app = launchRuntime(platform, options);
   ({ phone, monitor, appLifecycle } = app);
@@ -49,7 +49,7 @@ function recordChanges(selector) {
 }
 
 describe.each(PLATFORMS)('on %s', platform => {
-  beforeEach(() => launch(platform));
+  beforeEach(() => launchSession(platform));
 
   describe('while connected', () => {
     beforeEach(connectToMonitor);
@@ -265,7 +265,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 });
 
 describe('only on Android', () => {
-  beforeEach(() => launch('android'));
+  beforeEach(() => launchSession('android'));
 
   test('notifications are complete after the MTU request', async () => {
     await connectToMonitor();
@@ -322,7 +322,7 @@ describe('only on Android', () => {
 });
 
 test('on iOS, a lost bond ends the reconnect sequence at the first attempt', async () => {
-  await launch('ios');
+  await launchSession('ios');
   await connectToMonitor();
   monitor.flags.pairingError = 'bondLost';
 
