@@ -308,6 +308,19 @@ describe('only on Android', () => {
     expect(blePlxModule.startDeviceScan.mock.calls).toEqual([[[SERVICE_UUID], expect.anything()]]);
   });
 
+  test('the recovery scan stops in the background, where its timer does not run', async () => {
+    await connectToMonitor();
+    monitor.powerOff();
+    phone.setBluetoothOn(false);
+    phone.setBluetoothOn(true);
+    await advanceTime(2_500);
+    expect(phone.radio.isScanning).toBe(true);
+
+    appLifecycle.setState('background');
+
+    expect(phone.radio.isScanning).toBe(false);
+  });
+
   test('a whole reconnect sequence stays within the scan limit', async () => {
     await connectToMonitor();
     monitor.powerOff();
