@@ -9,7 +9,7 @@ import {
 } from '../Models/failureMessages';
 import { selectBluetoothStatus } from '../Stores/Bluetooth/selectors';
 import { selectConnectionState, selectIsDemo } from '../Stores/Connection/selectors';
-import { selectIsStale } from '../Stores/Live/selectors';
+import { selectHasDataTimedOut } from '../Stores/Live/selectors';
 import type { ColorName } from '../Theme';
 
 /** What the status bar shows for the link. */
@@ -52,7 +52,7 @@ const TIMED_OUT: Omit<LinkStatus, 'label'> = {
 
 /** Null outside a session. */
 export const selectLinkStatus = createSelector(
-  [selectConnectionState, selectIsDemo, selectIsStale, selectBluetoothStatus],
+  [selectConnectionState, selectIsDemo, selectHasDataTimedOut, selectBluetoothStatus],
   (connection, isDemo, hasDataTimedOut, bluetoothStatus): LinkStatus | null => {
     const bluetoothFailure = isDemo ? undefined : BLUETOOTH_STATUS_MESSAGES[bluetoothStatus];
     switch (connection.status) {

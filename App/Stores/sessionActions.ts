@@ -4,6 +4,7 @@ import type { ConnectionTarget } from '../Models/Connection';
 import type { DeviceConfig, SectionValue } from '../Models/DeviceConfig';
 import type { DeviceInfo } from '../Models/DeviceInfo';
 import type { LiveFrame } from '../Models/LiveFrame';
+import type { PeakResetRecord } from '../Models/Records/PeakResetRecord';
 
 // Events that MonitorSession dispatches and several slices handle. `ts` is session time.
 
@@ -26,16 +27,7 @@ export const frameReceived = createAction<LiveFrame>('session/frameReceived');
 
 export const sectionRead = createAction<SectionValue>('session/sectionRead');
 
-/** `unconfirmed`: the link ended or timed out after the command was sent. */
-export type PeakResetResult = 'confirmed' | 'unconfirmed' | 'rejected' | 'notSent';
-
-/** Peaks are listed by channel. `newPeaksC` is null unless `result` is `confirmed`. */
-export const peakResetFinished = createAction<{
-  result: PeakResetResult;
-  oldPeaksC: (number | null)[];
-  newPeaksC: (number | null)[] | null;
-  ts: number;
-}>('session/peakResetFinished');
+export const peakResetFinished = createAction<PeakResetRecord>('session/peakResetFinished');
 
 /** Matches the actions after which no data of the previous session may remain. */
 export const isSessionBoundary = isAnyOf(sessionStarted, sessionEnded);

@@ -8,7 +8,7 @@ import { formatClockTime } from '../../Helpers/formatTime';
 import { selectAlertLog } from '../../Stores/Alerts/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { selectHasFrame, selectStaleFrameTime } from '../../Stores/Live/freshnessSelectors';
+import { selectHasFrame, selectStaleFrameTime } from '../../Stores/Live/selectors';
 import { ActiveAlertRow } from './ActiveAlertRow';
 import { AlertHistory } from './AlertHistory';
 

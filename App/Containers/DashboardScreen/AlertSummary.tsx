@@ -14,7 +14,7 @@ import type { NamesConfig } from '../../Models/DeviceConfig';
 import { selectAlertLog } from '../../Stores/Alerts/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { useAppSelector, useFocusedSelector } from '../../Stores/hooks';
-import { selectHasFrame, selectStaleFrameTime } from '../../Stores/Live/freshnessSelectors';
+import { selectHasFrame, selectStaleFrameTime } from '../../Stores/Live/selectors';
 import { SPACING, useTheme, type ColorName } from '../../Theme';
 
 interface Summary {

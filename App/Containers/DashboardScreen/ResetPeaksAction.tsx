@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../Components/AppText';
 import { Button } from '../../Components/Button';
 import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
+import type { PeakResetResult } from '../../Models/Records/PeakResetRecord';
 import type { Toast } from '../../Models/Toast';
 import { useServices } from '../../Services/ServicesContext';
 import { selectDisplayName, selectIsConnected } from '../../Stores/Connection/selectors';
 import { useAppDispatch, useAppSelector } from '../../Stores/hooks';
-import type { PeakResetResult } from '../../Stores/sessionActions';
 import { toastRequested } from '../../Stores/Toast/slice';
 
 const RESULT_TOASTS: Record<PeakResetResult, Toast> = {

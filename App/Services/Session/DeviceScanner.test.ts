@@ -153,6 +153,14 @@ describe('an interrupted scan', () => {
   });
 });
 
+test('the background also stops a scan that the transport started', () => {
+  app.transport.scan(2_000, jest.fn());
+
+  app.appLifecycle.setState('background');
+
+  expect(app.transport.isScanning).toBe(false);
+});
+
 test('a scan leaves an established link alone', async () => {
   const monitor = new SimulatedMonitor();
   app.transport.setMonitorsInRange([monitor]);

@@ -97,8 +97,9 @@ export class DeviceScanner {
 
   /** Leaves a pending permission request alone: Android's prompt backgrounds the app. */
   private interruptRadioScan(): void {
+    // Unconditional, because the transport also scans by itself while it connects.
+    this.transport.cancelScan();
     if (selectScanProgress(this.store.getState()).status === 'scanning') {
-      this.transport.cancelScan();
       this.finishScan({ status: 'idle' });
     }
   }

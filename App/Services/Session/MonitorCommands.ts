@@ -1,11 +1,12 @@
 import type { TransportErrorCode } from '../../Models/Connection';
 import type { ConfigSection, DeviceConfig, SectionValue } from '../../Models/DeviceConfig';
 import { CHANNEL_NUMBERS, type LiveFrame } from '../../Models/LiveFrame';
+import type { PeakResetResult } from '../../Models/Records/PeakResetRecord';
 import { encodeSection } from '../../Protocol/configCodec';
 import { selectDeviceInfo, selectHasSession } from '../../Stores/Connection/selectors';
 import type { AppStore } from '../../Stores/createAppStore';
 import { selectLatestFrame } from '../../Stores/Live/selectors';
-import { peakResetFinished, sectionRead, type PeakResetResult } from '../../Stores/sessionActions';
+import { peakResetFinished, sectionRead } from '../../Stores/sessionActions';
 import type { MonitorTransport } from '../MonitorTransport';
 import { readSectionValue } from './establishLink';
 import { getErrorCode, getFailureReason } from './failureReasons';

@@ -3,7 +3,11 @@ import { advanceTime, SessionFixture } from '../../../dev/testing/session/Sessio
 import { selectAsFoundConfig, selectDeviceConfig } from '../../Stores/Config/selectors';
 import { selectDeviceInfo, selectDisplayName } from '../../Stores/Connection/selectors';
 import { deviceRenamed } from '../../Stores/KnownDevices/slice';
-import { selectIsStale, selectLatestFrame } from '../../Stores/Live/selectors';
+import {
+  selectHasDataTimedOut,
+  selectIsStale,
+  selectLatestFrame,
+} from '../../Stores/Live/selectors';
 import { selectCurrentToast } from '../../Stores/Toast/selectors';
 import { TransportError } from '../MonitorTransport';
 
@@ -145,6 +149,17 @@ describe('a successful reconnect', () => {
     monitor.flags.hasStalledFrames = false;
     await advanceTime(2_000);
     expect(app.select(selectIsStale)).toBe(false);
+  });
+
+  test('reports no data timeout until the new link has been silent for 10 s', async () => {
+    monitor.flags.hasStalledFrames = true;
+    await advanceTime(10_000);
+    monitor.dropLink();
+    await advanceTime(FIRST_ATTEMPT_DURATION_MS);
+    expect(app.select(selectHasDataTimedOut)).toBe(false);
+
+    await advanceTime(10_000);
+    expect(app.select(selectHasDataTimedOut)).toBe(true);
   });
 
   test('repeated five times leaves one subscription that delivers a frame once', async () => {

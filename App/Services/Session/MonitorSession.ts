@@ -6,6 +6,7 @@ import {
   type FailureReason,
 } from '../../Models/Connection';
 import type { ConfigSection, DeviceConfig } from '../../Models/DeviceConfig';
+import type { PeakResetResult } from '../../Models/Records/PeakResetRecord';
 import {
   selectConnectionState,
   selectConnectionTarget,
@@ -16,7 +17,7 @@ import type { AppStore } from '../../Stores/createAppStore';
 import { deviceForgotten } from '../../Stores/KnownDevices/slice';
 import { selectIsStale } from '../../Stores/Live/selectors';
 import { requireSessionValue } from '../../Stores/requireSessionValue';
-import { sessionEnded, type PeakResetResult } from '../../Stores/sessionActions';
+import { sessionEnded } from '../../Stores/sessionActions';
 import { TransportError } from '../MonitorTransport';
 import type { DemoServices, PlatformServices } from '../PlatformServices';
 import { BackgroundDeadline } from './BackgroundDeadline';

@@ -6,25 +6,31 @@ import { frameReceived, isSessionBoundary, sessionResumed } from '../sessionActi
 interface LiveState {
   /** Null until the session's first frame. */
   frame: LiveFrame | null;
-  /** True when no frame has arrived for `STALE_TIMEOUT_MS`, or `frame` is from an earlier link. */
-  isOutdated: boolean;
+  /**
+   * `resumed`: a reconnect has delivered no frame yet, so `frame` is from an earlier link.
+   * `timedOut`: the current link has delivered no frame for `STALE_TIMEOUT_MS`.
+   */
+  freshness: 'current' | 'resumed' | 'timedOut';
 }
 
-const initialState: LiveState = { frame: null, isOutdated: false };
+const initialState: LiveState = { frame: null, freshness: 'current' };
 
 const slice = createSlice({
   name: 'live',
   initialState,
   reducers: {
     framesTimedOut(state) {
-      state.isOutdated = true;
+      state.freshness = 'timedOut';
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(frameReceived, (_state, action) => ({ frame: action.payload, isOutdated: false }))
+      .addCase(frameReceived, (_state, action): LiveState => ({
+        frame: action.payload,
+        freshness: 'current',
+      }))
       .addCase(sessionResumed, state => {
-        state.isOutdated = true;
+        state.freshness = 'resumed';
       })
       .addMatcher(isSessionBoundary, () => initialState),
 });
