@@ -6,6 +6,7 @@ import { AppText } from '../../Components/AppText';
 import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
 import { Notice } from '../../Components/Notice';
 import type { SheetProps } from '../../Components/Sheet';
+import { formatList } from '../../Models/Config/formatList';
 import { SECTION_TITLES, type DeviceConfig } from '../../Models/DeviceConfig';
 import { describeSaveOrder } from '../../Models/Records/describeSaveOrder';
 import { applyLoadOptions, type LoadOption } from '../../Models/Records/LoadOption';
@@ -59,12 +60,12 @@ export function LoadSettingsSheet({
     for (const section of sections) {
       dispatch(draftLoaded({ section, savedValue: current[section], value: target[section] }));
     }
-    const titles = sections.map(section => SECTION_TITLES[section]).join(', ');
+    const titles = formatList(sections.map(section => SECTION_TITLES[section]));
     dispatch(
       toastRequested({
         tone: 'info',
         title: 'Loaded, not saved yet',
-        message: `Check and save: ${titles}.`,
+        message: `Check and save ${titles}.`,
       }),
     );
     onLoaded?.();

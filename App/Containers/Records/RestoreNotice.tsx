@@ -56,7 +56,8 @@ export function RestoreNotice(): ReactElement {
   }
 
   const title = `${formatCount(changes.length, 'setting')} changed`;
-  const detail = changes.map(({ label, oldText }) => `${label} was ${oldText}`).join(' · ');
+  // `changes` lead back to the settings as found, so `newText` is the value that was found.
+  const detail = changes.map(({ label, newText }) => `${label} was ${newText}`).join(' · ');
   return (
     <>
       <Touchable

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 
 import { CHANNEL_SWITCHES } from '../Config/configSettings';
+import { formatList } from '../Config/formatList';
 import type { SettingErrors } from '../Config/Setting';
 import { validateSection } from '../Config/validateSection';
 import type { DeviceConfig } from '../DeviceConfig';
@@ -38,9 +39,9 @@ export function describeSaveOrder(configs: LoadedConfigs): string | undefined {
   const outputConflicts = findConflicts('outputs', configs);
 
   if (!isEmpty(channelConflicts) && !isEmpty(outputConflicts)) {
-    const channels = CHANNEL_SWITCHES.filter(({ path }) => path in channelConflicts)
-      .map(({ label }) => label)
-      .join(' and ');
+    const channels = formatList(
+      CHANNEL_SWITCHES.filter(({ path }) => path in channelConflicts).map(({ label }) => label),
+    );
     return `The outputs move to channels that are now disabled. Switch ${channels} back on and save Thermocouples. Save Outputs. Then switch ${channels} off and save Thermocouples again.`;
   }
   if (!isEmpty(channelConflicts)) {

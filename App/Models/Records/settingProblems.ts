@@ -46,8 +46,10 @@ function describeRequirement(issue: z.core.$ZodIssue): string {
   switch (issue.code) {
     case 'invalid_type':
       return `must be ${TYPE_DESCRIPTIONS[issue.expected]}`;
-    case 'invalid_value':
-      return `must be ${issue.values.map(value => JSON.stringify(value)).join(' or ')}`;
+    case 'invalid_value': {
+      const values = issue.values.map(value => JSON.stringify(value));
+      return values.length === 1 ? `must be ${values[0]}` : `must be one of ${values.join(', ')}`;
+    }
     case 'too_small':
       return `must have ${issue.minimum} entries`;
     case 'too_big':

@@ -22,11 +22,12 @@ import {
 } from './reportElements';
 
 const COLUMNS = [
-  { title: 'Time and action', widthPercent: 18 },
-  { title: 'Setting', widthPercent: 21 },
-  { title: 'Old', widthPercent: 19 },
-  { title: 'New', widthPercent: 21 },
-  { title: 'Result', widthPercent: 21 },
+  { title: 'Time', widthPercent: 10 },
+  { title: 'Action', widthPercent: 15 },
+  { title: 'Setting', widthPercent: 20 },
+  { title: 'Old', widthPercent: 17 },
+  { title: 'New', widthPercent: 18 },
+  { title: 'Result', widthPercent: 20 },
 ];
 
 const RESULTS: Record<ChangeLogEntry['result'], { tone: ReportTone; label: string }> = {
@@ -81,7 +82,7 @@ function listResetPeaks(
 
 function describeResult(entry: ChangeLogEntry, createdAt: number): string | null {
   if (entry.kind === 'save' && entry.resolvedAt !== null) {
-    return `On reconnecting at ${formatEventTime(entry.resolvedAt, createdAt)}`;
+    return `Checked at ${formatEventTime(entry.resolvedAt, createdAt)}, after the link dropped`;
   }
   return entry.result === 'unconfirmed' ? 'May have been applied' : null;
 }
@@ -95,10 +96,8 @@ function renderEntry(entry: ChangeLogEntry, { tempUnit, createdAt }: ReportData)
   const resultDetail = describeResult(entry, createdAt);
   return html`<tbody class="entry unbroken">
     <tr>
-      <td rowspan="${rowCount}">
-        ${formatEventTime(entry.ts, createdAt)}
-        ${renderSecondary(isSave ? SECTION_TITLES[entry.section] : 'Peak reset')}
-      </td>
+      <td rowspan="${rowCount}">${formatEventTime(entry.ts, createdAt)}</td>
+      <td rowspan="${rowCount}">${isSave ? SECTION_TITLES[entry.section] : 'Peak reset'}</td>
       ${renderCells(firstRow)}
       <td rowspan="${rowCount}">
         ${renderStatus(tone, label)}${resultDetail !== null && html`<br />${renderSecondary(resultDetail)}`}

@@ -23,7 +23,7 @@ import {
   type CheckResult,
   type ReportForm,
 } from './ReportForm';
-import { REPORT_STYLE } from './reportStyle';
+import { renderFooterStyle, REPORT_STYLE } from './reportStyle';
 
 // The phones' web views run JavaScript. The policy is a second guard, after escaping.
 const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
@@ -36,6 +36,10 @@ const CHECK_TONES: Record<CheckResult, ReportTone> = {
 
 function getTitle({ isDemo }: ReportData): string {
   return isDemo ? 'DEMO commissioning report' : 'Commissioning report';
+}
+
+function describeReport(report: ReportData): string {
+  return `${getTitle(report)} · Serial ${report.info.serial} · ${formatTimestamp(report.createdAt)}`;
 }
 
 function renderHeader(report: ReportData): Markup {
@@ -99,16 +103,12 @@ function renderNotes({ texts }: ReportForm): Markup | null {
 }
 
 function renderSignature(report: ReportData): Markup {
-  const { form, info, createdAt } = report;
   return renderSection(
-    {
-      title: 'Sign-off',
-      subtitle: `${getTitle(report)} for serial ${info.serial}, created ${formatTimestamp(createdAt)}`,
-    },
+    { title: 'Sign-off', subtitle: describeReport(report) },
     html`<table class="signature">
         <tr>
           <td style="width: 36%">
-            <bdi>${form.texts.technician.trim()}</bdi><small>Technician</small>
+            <bdi>${report.form.texts.technician.trim()}</bdi><small>Technician</small>
           </td>
           <td><small>Signature</small></td>
           <td style="width: 22%"><small>Date</small></td>
@@ -129,7 +129,7 @@ export function renderReport(report: ReportData): string {
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}" />
         <title>${getTitle(report)}: ${report.displayName}</title>
-        ${REPORT_STYLE}
+        ${REPORT_STYLE} ${renderFooterStyle(describeReport(report))}
       </head>
       <body>
         <main>

@@ -16,9 +16,9 @@ import {
 const DIFFERENCE_MARK = '●';
 
 const COLUMNS = [
-  { title: 'Setting', widthPercent: 39 },
+  { title: 'Setting', widthPercent: 42 },
   { title: 'As found', widthPercent: 29 },
-  { title: 'As left', widthPercent: 32 },
+  { title: 'As left', widthPercent: 29 },
 ];
 
 function renderSettingRow({
@@ -29,11 +29,13 @@ function renderSettingRow({
   unconfirmedText,
 }: AsFoundComparison): Markup {
   const asLeft = [
-    isChanged ? html`<b>${newText}&nbsp;${DIFFERENCE_MARK}</b>` : newText,
+    isChanged ? html`<b>${newText}</b>` : newText,
     unconfirmedText !== null &&
       html`<br />${renderStatus('warning', `Unconfirmed: may be ${unconfirmedText}`)}`,
   ];
-  return renderRow([label, oldText, asLeft], isChanged ? 'changed' : '');
+  return isChanged
+    ? renderRow([`${DIFFERENCE_MARK} ${label}`, oldText, asLeft], 'changed')
+    : renderRow([label, oldText, asLeft]);
 }
 
 function renderSettingsTable(sections: ConfigSection[], { configs, tempUnit }: ReportData): Markup {

@@ -1,11 +1,11 @@
 import { LIGHT_THEME } from '../../Theme/palette';
-import { html } from './html';
+import { html, type Markup } from './html';
 
 const { colors } = LIGHT_THEME;
 
 // WebKit repeats neither fixed elements nor page margin boxes, so the mark is a tiled background.
 const DEMO_MARK_URI = `data:image/svg+xml,${encodeURIComponent(
-  '<svg xmlns="http://www.w3.org/2000/svg" width="340" height="220"><text x="170" y="132" transform="rotate(-20 170 110)" text-anchor="middle" font-family="Roboto,Arial,sans-serif" font-size="72" font-weight="700" fill-opacity="0.08">DEMO</text></svg>',
+  '<svg xmlns="http://www.w3.org/2000/svg" width="400" height="230"><text x="200" y="150" transform="rotate(-15 200 115)" text-anchor="middle" font-family="Roboto,Arial,sans-serif" font-size="104" font-weight="700" fill-opacity="0.09">DEMO</text></svg>',
 )}`;
 
 /**
@@ -16,13 +16,13 @@ export const REPORT_STYLE = html`<style>
   @page {
     size: A4;
     margin: 14mm;
+    font:
+      8pt Roboto,
+      Arial,
+      sans-serif;
+    color: ${colors.textSecondary};
     @bottom-right {
       content: 'Page ' counter(page) ' of ' counter(pages);
-      font:
-        8pt Roboto,
-        Arial,
-        sans-serif;
-      color: ${colors.textSecondary};
     }
   }
   * {
@@ -33,7 +33,7 @@ export const REPORT_STYLE = html`<style>
   body {
     margin: 0;
     font:
-      9.5pt/1.35 Roboto,
+      9pt/1.35 Roboto,
       -apple-system,
       'Helvetica Neue',
       Arial,
@@ -63,7 +63,7 @@ export const REPORT_STYLE = html`<style>
   }
   th,
   td {
-    padding: 3pt 6pt;
+    padding: 2.5pt 5pt;
     text-align: left;
     vertical-align: top;
   }
@@ -91,7 +91,7 @@ export const REPORT_STYLE = html`<style>
   }
   .heading {
     margin-bottom: 4pt;
-    padding: 0 6pt;
+    padding: 0 5pt;
     page-break-after: avoid;
     break-after: avoid;
   }
@@ -137,7 +137,7 @@ export const REPORT_STYLE = html`<style>
   .notes {
     margin: 0;
     font: inherit;
-    padding: 0 6pt;
+    padding: 0 5pt;
     white-space: pre-wrap;
     unicode-bidi: plaintext;
   }
@@ -183,7 +183,7 @@ export const REPORT_STYLE = html`<style>
   }
   .footnote {
     margin-top: 10pt;
-    padding: 0 6pt;
+    padding: 0 5pt;
     font-size: 8pt;
     color: ${colors.textSecondary};
   }
@@ -193,7 +193,7 @@ export const REPORT_STYLE = html`<style>
     left: 0;
     width: 100%;
     height: 100%;
-    background: url('${DEMO_MARK_URI}') top center;
+    background: url('${DEMO_MARK_URI}') top center repeat-y;
   }
 
   .right {
@@ -215,3 +215,16 @@ export const REPORT_STYLE = html`<style>
     color: ${colors.critical};
   }
 </style>`;
+
+/** Prints `text` at the foot of every page, in engines that support page margin boxes. */
+export function renderFooterStyle(text: string): Markup {
+  // HTML escapes do not apply inside a style element, so each character becomes a CSS escape.
+  const cssText = [...text].map(character => `\\${character.codePointAt(0)?.toString(16)} `);
+  return html`<style>
+    @page {
+      @bottom-left {
+        content: '${cssText}';
+      }
+    }
+  </style>`;
+}
