@@ -1,19 +1,18 @@
 import { act } from '@testing-library/react-native';
 
+import { SETTLE_DURATION_MS } from './actionDurations';
+
 const MIN_STEP_MS = 100;
 const MAX_STEP_COUNT = 10;
 
 /** Rendering dominates the cost of a long duration, so only its end is rendered frame by frame. */
 const MAX_RENDERED_DURATION_MS = 60_000;
 
-/** Longer than a modal's animation or a save, and shorter than any timeout of the app. */
-const SETTLE_DURATION_MS = 600;
-
 // Read before a test installs fake timers.
 const realNextTick = process.nextTick;
 
 /** Runs timers and promise callbacks without yielding to the event loop, so React renders once. */
-function fastForward(durationMs: number): Promise<void> {
+function runTimersInBatch(durationMs: number): Promise<void> {
   return act(async () => {
     let hasElapsed = false;
     setTimeout(() => (hasElapsed = true), durationMs);
@@ -28,7 +27,7 @@ function fastForward(durationMs: number): Promise<void> {
 export async function advanceTime(durationMs: number): Promise<void> {
   let remainingMs = Math.min(durationMs, MAX_RENDERED_DURATION_MS);
   if (durationMs > remainingMs) {
-    await fastForward(durationMs - remainingMs);
+    await runTimersInBatch(durationMs - remainingMs);
   }
   const stepMs = Math.max(MIN_STEP_MS, Math.ceil(remainingMs / MAX_STEP_COUNT));
   do {

@@ -4,10 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { SAMPLE_MONITORS } from '../FakeServices';
+import { CONNECT_DURATION_MS, DISCOVERY_DURATION_MS } from './actionDurations';
 import { advanceTime, runAction } from './advanceTime';
-
-const DISCOVERY_DURATION_MS = 1_000;
-const CONNECT_DURATION_MS = 1_000;
 
 export type TabName = 'Dashboard' | 'Graphs' | 'Configuration' | 'Device Info';
 

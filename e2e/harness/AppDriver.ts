@@ -4,12 +4,12 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import type { FakeServices, FakeServicesOptions } from '../../dev/FakeServices';
 import { SAMPLE_MONITORS } from '../../dev/FakeServices/sampleMonitors';
 import type { PreviewWindow } from '../../dev/preview/PreviewWindow';
+import {
+  CONNECT_DURATION_MS,
+  DISCOVERY_DURATION_MS,
+  SETTLE_DURATION_MS,
+} from '../../dev/testing/actionDurations';
 import { waitForLayout } from './waitForLayout';
-
-/** Longer than a modal's animation or a save, and shorter than any timeout of the app. */
-const SETTLE_DURATION_MS = 600;
-const DISCOVERY_DURATION_MS = 1_000;
-const CONNECT_DURATION_MS = 1_000;
 
 export type TabName = 'Dashboard' | 'Graphs' | 'Configuration' | 'Device Info';
 

@@ -86,7 +86,7 @@
 
 .panel {
   box-sizing: border-box;
-  width: clamp(340px, 36vw, 500px);
+  width: clamp(384px, 36vw, 500px);
   overflow-y: auto;
   padding: 20px 24px;
   border-left: 1px solid var(--divider);
