@@ -13,6 +13,7 @@ import { selectKnownDevices } from '../../Stores/KnownDevices/selectors';
 import { deviceRenamed } from '../../Stores/KnownDevices/slice';
 import { selectLatestFrame } from '../../Stores/Live/selectors';
 import { selectCurrentToast } from '../../Stores/Toast/selectors';
+import { UNNAMED_MONITOR } from './ScanResults';
 import { RSSI_INTERVAL_MS } from './watchRssi';
 
 let monitor;
@@ -72,6 +73,16 @@ describe('connecting', () => {
     await app.connectTo(monitor);
 
     expect(app.select(selectDisplayName)).toBe('Bay 2');
+  });
+
+  test('again after a scan without a name keeps the remembered name', async () => {
+    await app.connectTo(monitor);
+    app.session.disconnect();
+
+    app.session.connect({ id: monitor.id, advertisedName: UNNAMED_MONITOR });
+    await advanceTime(1_000);
+
+    expect(app.select(selectDisplayName)).toBe(monitor.name);
   });
 
   test('reads the signal strength at once and then periodically', async () => {

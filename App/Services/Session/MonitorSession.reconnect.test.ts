@@ -196,6 +196,13 @@ describe('a reconnect that finds another serial number', () => {
     expect(app.select(selectDisplayName)).toBe('SIM8-OTHER');
   });
 
+  test('does not take that name at a later reconnect either', async () => {
+    monitor.dropLink();
+    await advanceTime(FIRST_ATTEMPT_DURATION_MS);
+
+    expect(app.select(selectDisplayName)).toBe('SIM8-OTHER');
+  });
+
   test('tells the user', () => {
     expect(app.select(selectCurrentToast).title).toBe('Connected to a different monitor');
   });

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Advertisement, NearbyDevice } from '../../Models/Bluetooth';
 
-const UNNAMED_MONITOR = 'Unnamed monitor';
+export const UNNAMED_MONITOR = 'Unnamed monitor';
 
 function sortBySignal(devices: NearbyDevice[]): NearbyDevice[] {
   return sortBy(devices, ({ rssi }) => (rssi === null ? Infinity : -rssi));

@@ -5,6 +5,7 @@ import { deviceRemembered } from '../../Stores/KnownDevices/slice';
 import { sessionResumed, sessionStarted } from '../../Stores/sessionActions';
 import { toastRequested } from '../../Stores/Toast/slice';
 import type { MonitorDescription } from './establishLink';
+import { UNNAMED_MONITOR } from './ScanResults';
 
 /** Remembers a monitor that was just read, and starts or resumes its session. */
 export function publishMonitor(
@@ -13,11 +14,16 @@ export function publishMonitor(
   { info, config }: MonitorDescription,
   ts: number,
 ): void {
+  const state = store.getState();
+  const previousSerial = selectHasSession(state) ? selectDeviceInfo(state).serial : null;
+
   if (!target.isDemo) {
+    // A reconnect sees no advertisement, and `target` may name a monitor that has been replaced.
+    const hasName = previousSerial === null && target.advertisedName !== UNNAMED_MONITOR;
     store.dispatch(
       deviceRemembered({
         id: target.id,
-        advertisedName: target.advertisedName,
+        advertisedName: hasName ? target.advertisedName : null,
         serial: info.serial,
         firmware: info.firmware,
         lastConnectedAt: new Date(ts).toISOString(),
@@ -25,8 +31,6 @@ export function publishMonitor(
     );
   }
 
-  const state = store.getState();
-  const previousSerial = selectHasSession(state) ? selectDeviceInfo(state).serial : null;
   if (previousSerial === info.serial) {
     store.dispatch(sessionResumed({ info, config, ts }));
     return;

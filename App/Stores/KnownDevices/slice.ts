@@ -10,7 +10,13 @@ export interface KnownDevicesState {
   devices: KnownDevice[];
 }
 
-type ConnectedDevice = Omit<KnownDevice, 'displayName' | 'createdAt'>;
+interface ConnectedDevice extends Omit<
+  KnownDevice,
+  'advertisedName' | 'displayName' | 'createdAt'
+> {
+  /** With null, the stored name remains, or a new record is named after its serial number. */
+  advertisedName: string | null;
+}
 
 const initialState: KnownDevicesState = { devices: [] };
 
@@ -22,10 +28,8 @@ const slice = createSlice({
       const sameIdDevices = state.devices.filter(({ id }) => id === payload.id);
       const previous = sameIdDevices.find(({ serial }) => serial === payload.serial);
       // If another monitor had this id last, `payload.advertisedName` may be that monitor's name.
-      const advertisedName =
-        sameIdDevices[0] === previous
-          ? payload.advertisedName
-          : (previous?.advertisedName ?? payload.serial);
+      const currentName = sameIdDevices[0] === previous ? payload.advertisedName : null;
+      const advertisedName = currentName ?? previous?.advertisedName ?? payload.serial;
       const hasCustomName = previous && previous.displayName !== previous.advertisedName;
       state.devices = [
         {
