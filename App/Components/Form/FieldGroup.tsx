@@ -9,24 +9,24 @@ import { FieldRevealContext } from './FieldRevealContext';
  * bubble, so of two nested groups the outer one is revealed.
  */
 export function FieldGroup({ children }: { children: ReactNode }): ReactElement {
-  const revealField = useContext(FieldRevealContext);
+  const { revealView, setFocusedField } = useContext(FieldRevealContext);
   const group = useRef<View>(null);
   const hasFocus = useRef(false);
 
   function handleFocus(): void {
     hasFocus.current = true;
-    revealField(group.current);
+    setFocusedField(group.current);
   }
 
   function handleBlur(): void {
     hasFocus.current = false;
-    revealField(null);
+    setFocusedField(null);
   }
 
   /** An error that appears while the user types makes the group taller. */
   function handleLayout(): void {
     if (hasFocus.current) {
-      revealField(group.current);
+      revealView(group.current);
     }
   }
 

@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   Keyboard,
   type HostInstance,
@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { ScreenContent } from '../ScreenContent';
-import { FieldRevealContext } from './FieldRevealContext';
+import { FieldRevealContext, type FieldRevealer } from './FieldRevealContext';
 import { getRevealOffset } from './getRevealOffset';
 
 interface FormScrollViewProps {
@@ -27,22 +27,30 @@ export function FormScrollView({ hasFooter, children }: FormScrollViewProps): Re
   const viewport = useRef({ top: 0, height: 0 });
   const focusedField = useRef<HostInstance | null>(null);
 
-  const revealField = useCallback((field: HostInstance | null) => {
-    focusedField.current = field;
-    if (!field || !content.current) {
-      return;
-    }
-    field.measureLayout(content.current, (_left, top, _width, height) => {
-      const offset = getRevealOffset(viewport.current, { top, height });
-      if (offset !== viewport.current.top) {
-        scrollView.current?.scrollTo({ y: offset });
+  const revealer = useMemo((): FieldRevealer => {
+    function revealView(view: HostInstance | null): void {
+      if (!view || !content.current) {
+        return;
       }
-    });
+      view.measureLayout(content.current, (_left, top, _width, height) => {
+        const offset = getRevealOffset(viewport.current, { top, height });
+        if (offset !== viewport.current.top) {
+          scrollView.current?.scrollTo({ y: offset });
+        }
+      });
+    }
+
+    function setFocusedField(field: HostInstance | null): void {
+      focusedField.current = field;
+      revealView(field);
+    }
+
+    return { revealView, setFocusedField };
   }, []);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewport.current.height = nativeEvent.layout.height;
-    revealField(focusedField.current);
+    revealer.revealView(focusedField.current);
   }
 
   return (
@@ -58,7 +66,7 @@ export function FormScrollView({ hasFooter, children }: FormScrollViewProps): Re
       onScrollBeginDrag={Keyboard.dismiss}
       onLayout={handleLayout}
     >
-      <FieldRevealContext value={revealField}>{children}</FieldRevealContext>
+      <FieldRevealContext value={revealer}>{children}</FieldRevealContext>
     </ScreenContent>
   );
 }

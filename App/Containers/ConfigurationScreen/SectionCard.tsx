@@ -7,7 +7,7 @@ import type { IconName } from '../../Components/Icon';
 import type { ConfigSection } from '../../Models/DeviceConfig';
 import { useStyles } from './ConfigurationScreenStyle';
 import { SaveActions } from './Save/SaveActions';
-import { SaveReportNotice } from './Save/SaveReportNotice';
+import { SaveResult } from './Save/SaveResult';
 import { SectionHeader } from './SectionHeader';
 
 interface SectionCardProps {
@@ -33,7 +33,7 @@ export function SectionCard({ section, icon, children }: SectionCardProps): Reac
       <CollapsibleContent isExpanded={isExpanded}>
         <View style={styles.form}>
           {children}
-          <SaveReportNotice section={section} />
+          <SaveResult section={section} />
           <SaveActions section={section} />
         </View>
       </CollapsibleContent>

@@ -8,8 +8,11 @@ import type { ChannelTemperature, LiveValues } from '../LiveFrame';
 import { findSourceChannel } from './findSourceChannel';
 import { predictRelays, PROTECTIVE_RELAY_IDS, type ProtectiveRelayId } from './predictRelays';
 
-/** The sections that determine the states of the protective relays. */
-export const RELAY_SECTIONS: readonly ConfigSection[] = ['thresholds', 'thermocouples', 'outputs'];
+/** The sections that can switch a protective relay through a temperature. */
+const TEMPERATURE_SECTIONS: readonly ConfigSection[] = ['thresholds', 'thermocouples', 'outputs'];
+
+/** All sections that can switch a protective relay. A current limit can raise a fault. */
+export const RELAY_SECTIONS: readonly ConfigSection[] = [...TEMPERATURE_SECTIONS, 'fansHeater'];
 
 export interface RelayRisk {
   type: 'relaySwitch';
@@ -27,20 +30,25 @@ export function findSaveRisks(
   requestedConfig: DeviceConfig,
   values: LiveValues | null,
 ): SaveRisk[] {
-  if (!RELAY_SECTIONS.includes(section)) {
-    return [];
+  const risks: SaveRisk[] = [];
+  if (values && RELAY_SECTIONS.includes(section)) {
+    risks.push(...findRelayRisks(savedConfig, requestedConfig, values));
   }
-  const risks: SaveRisk[] = values
-    ? findRelayRisks(requestedConfig, values)
-    : [{ type: 'staleData' }];
+  if (!values && TEMPERATURE_SECTIONS.includes(section)) {
+    risks.push({ type: 'staleData' });
+  }
   if (requestedConfig.thermocouples.tcType !== savedConfig.thermocouples.tcType) {
     risks.push({ type: 'thermocoupleType' });
   }
   return risks;
 }
 
-function findRelayRisks(requestedConfig: DeviceConfig, values: LiveValues): RelayRisk[] {
-  const predicted = predictRelays(requestedConfig, values);
+function findRelayRisks(
+  savedConfig: DeviceConfig,
+  requestedConfig: DeviceConfig,
+  values: LiveValues,
+): RelayRisk[] {
+  const predicted = predictRelays(savedConfig, requestedConfig, values);
   return PROTECTIVE_RELAY_IDS.filter(relayId => predicted[relayId] !== values.relays[relayId]).map(
     relayId => ({ type: 'relaySwitch', relayId, switchesOn: predicted[relayId] }),
   );

@@ -32,7 +32,7 @@ export function summarizeSection(
       const source =
         sourceChannel === 'max' ? 'hottest channel' : getChannelLabel(names, sourceChannel);
       const spareCount = outputs.spareOutputs.filter(spare => spare.source !== 'none').length;
-      const spares = spareCount === 0 ? '' : ` · ${formatCount(spareCount, 'spare')} in use`;
+      const spares = spareCount === 0 ? '' : ` · ${formatCount(spareCount, 'spare')}`;
       return `4–20 mA follows ${source}${spares}`;
     }
     case 'fansHeater': {

@@ -26,7 +26,9 @@ function renderOptionIcon(value: SettingValue, isMuted: boolean): ReactElement |
   if (typeof value === 'number') {
     return <ChannelBadge channelNumber={value} isMuted={isMuted} />;
   }
-  return value === 'max' ? <Icon name="thermometer-chevron-up" size={22} /> : null;
+  return value === 'max' ? (
+    <Icon name="thermometer-chevron-up" size={22} color={isMuted ? 'textSecondary' : 'text'} />
+  ) : null;
 }
 
 /** Chooses the channel that feeds an output, from a sheet with each channel's live reading. */

@@ -19,12 +19,17 @@ const UNSIGNED_FIELD_WIDTH = 96;
 interface LabeledSetting {
   setting: NumberSetting;
   label: string;
+  /** Names the field in a note such as "deadband was 5". Defaults to `label`. */
+  noteLabel?: string;
 }
 
-function useMessages({ setting, label }: LabeledSetting): { error?: string; note?: string } {
+function useMessages({ setting, label, noteLabel = label }: LabeledSetting): {
+  error?: string;
+  note?: string;
+} {
   const { text, savedValue, error, unit } = useTextSetting(setting);
   const note = describeEdit(setting, savedValue, text, unit);
-  return { error, note: note && `${lowerFirst(label)} ${note}` };
+  return { error, note: note && `${lowerFirst(noteLabel)} ${note}`.trimStart() };
 }
 
 interface NumberSettingPairProps {

@@ -18,13 +18,13 @@ export function ThermocouplesForm(): ReactElement {
         hint="Must match the sensors on all channels"
       />
       <View style={styles.channels}>
-        <FieldLabel>Enabled channels</FieldLabel>
+        <FieldLabel>Channels</FieldLabel>
         <RowGroup>
           {CHANNEL_NUMBERS.map(channelNumber => (
             <ChannelSwitch key={channelNumber} channelNumber={channelNumber} />
           ))}
         </RowGroup>
-        <FieldMessage hint="Every enabled channel can switch Alarm and Trip. A disabled one has no reading, so its effect cannot be predicted." />
+        <FieldMessage hint="Any enabled channel can switch Alarm and Trip. Check a sensor before you enable it: Coilwatch cannot see its reading until then." />
       </View>
     </>
   );

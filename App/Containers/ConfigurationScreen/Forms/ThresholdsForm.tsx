@@ -16,7 +16,7 @@ function ThresholdFields({ threshold }: { threshold: ThresholdSettings }): React
   });
   return (
     <NumberSettingPair
-      first={{ setting: setpoint, label: setpoint.label }}
+      first={{ setting: setpoint, label: setpoint.label, noteLabel: '' }}
       second={{ setting: deadband, label: 'Deadband' }}
       hint={switchPoints}
     />

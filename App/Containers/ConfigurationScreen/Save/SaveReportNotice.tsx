@@ -1,5 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { ChangeList } from '../../../Components/Form/ChangeList';
 import { Notice } from '../../../Components/Notice';
@@ -8,10 +7,8 @@ import { formatClockTime } from '../../../Helpers/formatTime';
 import { diffSection } from '../../../Models/Config/diffConfig';
 import { SAVE_TITLES, type SaveReport } from '../../../Models/Config/SaveReport';
 import type { TransportErrorCode } from '../../../Models/Connection';
-import type { ConfigSection } from '../../../Models/DeviceConfig';
 import { selectTempUnit } from '../../../Stores/AppSettings/selectors';
 import { useAppSelector } from '../../../Stores/hooks';
-import { selectSaveReport } from '../../../Stores/Saves/selectors';
 import { MismatchList } from './MismatchList';
 
 const REPORT_TONES: Record<SaveReport['result'], Tone> = {
@@ -51,24 +48,9 @@ function describeReport(report: SaveReport): string {
   }
 }
 
-/** Announces a report that arrives while the notice is mounted. */
-function useReportAnnouncement(report: SaveReport | undefined): void {
-  const initialReport = useRef(report);
-  useEffect(() => {
-    if (report && report !== initialReport.current) {
-      AccessibilityInfo.announceForAccessibility(SAVE_TITLES[report.result]);
-    }
-  }, [report]);
-}
-
-/** The result of the section's last save. */
-export function SaveReportNotice({ section }: { section: ConfigSection }): ReactElement | null {
-  const report = useAppSelector(state => selectSaveReport(state, section));
+export function SaveReportNotice({ report }: { report: SaveReport }): ReactElement {
   const unit = useAppSelector(selectTempUnit);
-  useReportAnnouncement(report);
-  if (!report) {
-    return null;
-  }
+  const { section } = report;
   return (
     <Notice
       tone={REPORT_TONES[report.result]}
