@@ -1,4 +1,4 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { alertsReducer } from './Alerts/slice';
 import { appSettingsReducer } from './AppSettings/slice';
@@ -38,6 +38,4 @@ export const sliceReducers = {
   toast: toastReducer,
 };
 
-export const rootReducer = combineReducers(sliceReducers);
-
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = StateFromReducersMapObject<typeof sliceReducers>;
