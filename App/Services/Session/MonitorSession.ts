@@ -41,20 +41,20 @@ type SessionServices = Pick<PlatformServices, 'transport' | 'appLifecycle'> & De
 /**
  * The connection state machine. Its state is the store's `ConnectionState`.
  *
- *   State           Event                                Next state
- *   any             connect, startDemo                   connecting
- *   any             disconnect                           idle
- *   connecting      link established                     connected
- *   connecting      failure, background deadline         failed
- *   failed          reconnect                            connecting
- *   connected       failure, reconnect while stale       reconnecting 1
- *   reconnecting n  link established                     connected
- *   reconnecting n  failure                              reconnecting n + 1; disconnected after 5
- *   reconnecting n  failure that overlaps the background reconnecting n
- *   reconnecting n  reconnect                            reconnecting 1
- *   connected,      permanent failure,                   disconnected
- *   reconnecting n  background deadline
- *   disconnected    reconnect                            reconnecting 1
+ *   State           Event                                   Next state
+ *   any             connect, startDemo                      connecting
+ *   any             disconnect                              idle
+ *   connecting      link established                        connected
+ *   connecting      failure, background deadline            failed
+ *   failed          reconnect                               connecting
+ *   connected       failure, reconnect while stale          reconnecting 1
+ *   connected       permanent failure, background deadline  disconnected
+ *   reconnecting n  link established                        connected
+ *   reconnecting n  failure                                 reconnecting n + 1, or disconnected
+ *   reconnecting n  failure that overlaps the background    reconnecting n
+ *   reconnecting n  permanent failure, background deadline  disconnected
+ *   reconnecting n  reconnect                               reconnecting 1
+ *   disconnected    reconnect                               reconnecting 1
  */
 export class MonitorSession {
   private readonly clock = new SessionClock();
