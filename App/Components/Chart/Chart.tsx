@@ -53,6 +53,11 @@ function ChartBody({
     };
   }, [sampleWindow, seriesList, dataWidth]);
 
+  const summary = useMemo(
+    () => describeChart(sampleWindow, traces, config.names, unit),
+    [sampleWindow, traces, config.names, unit],
+  );
+
   function moveCursor(x: number): void {
     const ts = timeScale.startTs + (x - gutterWidth) * timeScale.msPerPoint;
     onCursorChange(findNearestSample(sampleWindow, ts));
@@ -60,12 +65,7 @@ function ChartBody({
 
   return (
     <CursorDetector onMove={moveCursor}>
-      <View
-        accessible
-        role="img"
-        aria-label={describeChart(sampleWindow, traces, config.names, unit)}
-        style={styles.body}
-      >
+      <View accessible role="img" aria-label={summary} style={styles.body}>
         <Plots
           traces={traces}
           thresholds={config.thresholds}

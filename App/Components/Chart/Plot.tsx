@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ThresholdMark } from '../../Models/Chart/ThresholdMark';
 import { getTimeOffset, type TimeScale } from '../../Models/Chart/TimeScale';
@@ -11,10 +10,8 @@ import { createValueScale } from '../../Models/Chart/ValueScale';
 import type { Sample } from '../../Models/Samples/Sample';
 import { getGutterWidth, PLOT_INSET, useChartFontScale } from './chartLayout';
 import { CursorMarks } from './CursorMarks';
-import { PlotLines } from './PlotLines';
-import { ThresholdLabels, ThresholdLines } from './ThresholdLines';
+import { PlotDrawing } from './PlotDrawing';
 import { useLayoutSize } from './useLayoutSize';
-import { ValueAxis } from './ValueAxis';
 
 const MIN_TICK_SPACING = 28;
 const MIN_INTERVAL_COUNT = 2;
@@ -44,7 +41,6 @@ function PlotContent({
 }: PlotProps & { height: number }): ReactElement {
   const fontScale = useChartFontScale();
   const left = getGutterWidth(fontScale);
-  const width = left + timeScale.width + PLOT_INSET;
   const dataHeight = height - 2 * PLOT_INSET;
   const valueScale = createValueScale(
     { min: convertValue(range.min), max: convertValue(range.max) },
@@ -60,22 +56,19 @@ function PlotContent({
     }),
     [originTs, msPerPoint, min, max, dataHeight, convertValue],
   );
-  const thresholdProps = { marks, getY: projection.getY, left };
 
   return (
     <>
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        <ValueAxis {...valueScale} width={width} height={height} />
-        <ThresholdLines {...thresholdProps} width={timeScale.width} />
-        <PlotLines
-          traces={traces}
-          projection={projection}
-          timeScale={timeScale}
-          left={left}
-          isStale={isStale}
-        />
-      </Svg>
-      <ThresholdLabels {...thresholdProps} maxY={height - PLOT_INSET} />
+      <PlotDrawing
+        {...valueScale}
+        traces={traces}
+        marks={marks}
+        projection={projection}
+        timeScale={timeScale}
+        left={left}
+        height={height}
+        isStale={isStale}
+      />
       {cursorSample && (
         <CursorMarks
           sample={cursorSample}

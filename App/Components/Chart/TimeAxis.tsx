@@ -46,7 +46,11 @@ const TimeLabels = memo(function TimeLabelsView({
 });
 
 /** Labels show clock times, never "now" or an age, because the window may end in the past. */
-export function TimeAxis({ timeScale }: { timeScale: TimeScale }): ReactElement {
+export const TimeAxis = memo(function TimeAxisView({
+  timeScale,
+}: {
+  timeScale: TimeScale;
+}): ReactElement {
   const fontScale = useChartFontScale();
   const gutterWidth = getGutterWidth(fontScale);
   const ticks = createTimeTicks(timeScale, fontScale);
@@ -57,4 +61,4 @@ export function TimeAxis({ timeScale }: { timeScale: TimeScale }): ReactElement 
       </G>
     </Svg>
   );
-}
+});
