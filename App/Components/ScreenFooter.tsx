@@ -2,19 +2,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, SIZES, SPACING } from '../Theme';
+import { createThemedStyles, SIZES, SPACING, useIsLandscape } from '../Theme';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** A fixed bar below a screen's scrolling body, for its main actions. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const padding = {
     paddingLeft: SPACING.lg + insets.left,
     paddingRight: SPACING.lg + insets.right,
     paddingBottom: Math.max(SPACING.md, insets.bottom),
   };
   return (
-    <View style={[styles.footer, padding]}>
+    <View style={[styles.footer, padding, isLandscape && isKeyboardVisible && styles.hidden]}>
       <View style={styles.column}>{children}</View>
     </View>
   );
@@ -28,5 +31,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  // In landscape, the keyboard and the footer together would cover the focused field.
+  hidden: { display: 'none' },
   column: { gap: SPACING.sm, width: '100%', maxWidth: SIZES.maxContentWidth },
 }));

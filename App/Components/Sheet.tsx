@@ -92,6 +92,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.md, paddingTop: SPACING.xl, paddingHorizontal: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

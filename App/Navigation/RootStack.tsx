@@ -20,17 +20,19 @@ import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // A full-screen back swipe, the default from iOS 26, would compete with the chart's cursor.
+  fullScreenGestureEnabled: false,
+};
+
 interface DrillDownLayoutArgs {
   options: NativeStackNavigationOptions;
   children: ReactElement;
 }
 
 function renderDrillDownLayout({ options, children }: DrillDownLayoutArgs): ReactElement {
-  return (
-    <MonitorScreenLayout title={options.title} actions={options.headerRight?.({})}>
-      {children}
-    </MonitorScreenLayout>
-  );
+  return <MonitorScreenLayout title={options.title}>{children}</MonitorScreenLayout>;
 }
 
 export function RootStack(): ReactElement {
@@ -49,7 +51,7 @@ export function RootStack(): ReactElement {
 
   // The connected screens exist only during a session, so its end returns to the Device List.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen
         name="DeviceList"
         component={DeviceListScreen}

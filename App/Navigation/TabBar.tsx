@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { AppText } from '../Components/AppText';
 import { Icon, type IconName } from '../Components/Icon';
 import { Touchable } from '../Components/Touchable';
+import { useIsKeyboardVisible } from '../Components/useIsKeyboardVisible';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, SPACING, useIsLandscape } from '../Theme';
 import type { MonitorTabParams } from './routes';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const TABS: Record<keyof MonitorTabParams, { label: string; icon: IconName }> = {
   Dashboard: { label: 'Dashboard', icon: 'view-dashboard-outline' },

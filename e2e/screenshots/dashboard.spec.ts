@@ -55,6 +55,13 @@ test.describe('with six named channels', () => {
     await captureScreen('alerts-bluetooth-off');
   });
 
+  test('Dashboard after 5 minutes in the background', async ({ app, captureScreen }) => {
+    await app.evaluateFakes(({ appLifecycle }) => appLifecycle.setState('background'));
+    await app.advanceTime(301_000);
+    await app.evaluateFakes(({ appLifecycle }) => appLifecycle.setState('foreground'));
+    await captureScreen('dashboard-background-disconnect');
+  });
+
   test('Device Info', async ({ app, captureScreen }) => {
     await app.openTab('Device Info');
     await captureScreen('device-info', { isFullLength: true });
@@ -80,12 +87,19 @@ test('Dashboard with long names, negative values and °F', async ({ app, page, c
   await app.launch({
     monitors: [
       {
-        fixedTemperaturesC: { 1: -39.5, 2: 249.9, 7: 96, 8: null },
+        fixedTemperaturesC: { 1: -39.5, 2: 111, 4: 249.9, 7: 96, 8: null },
         config: {
           thermocouples: { tcType: 'K', channelsEnabled: Array(8).fill(true) },
           names: {
-            channels: DEFAULT_NAMES.channels.map((_name, index) => `HV WINDING TOP ${index + 1}`),
-            relays: { ...DEFAULT_NAMES.relays, trip: 'MAIN BREAKER Q01', spare1: 'Horn' },
+            channels: DEFAULT_NAMES.channels.map((_name, index) =>
+              index === 3 ? 'W'.repeat(16) : `HV WINDING TOP ${index + 1}`,
+            ),
+            relays: {
+              ...DEFAULT_NAMES.relays,
+              trip: 'MAIN BREAKER Q01',
+              spare1: 'Horn',
+              fan1: 'W'.repeat(16),
+            },
           },
         },
       },

@@ -59,6 +59,8 @@ for (const [name, options] of Object.entries({
   'permission-denied': { permission: 'denied' },
   'permission-blocked': { permission: 'blocked' },
   'storage-corrupt': { storage: { items: { 'coilwatch.knownDevices': '{' } } },
+  'storage-newer-version': { storage: { items: { 'coilwatch.knownDevices': '{"version":2}' } } },
+  'storage-unreadable': { storage: { failsReads: true } },
 } as const)) {
   test(`Device List notice: ${name}`, async ({ app, captureScreen }) => {
     await app.launch(options);
