@@ -44,8 +44,9 @@ test('the focused field and its error stay in view when the window shrinks', asy
   // The height that a keyboard leaves.
   await page.setViewportSize({ width: 390, height: 480 });
   await app.waitForReaction();
-  await app.enterText('Heater on', '-41');
+  await expect(page.getByText('On at 5, off at 8 °C')).toBeInViewport({ ratio: 1 });
 
+  await app.enterText('Heater on', '-41');
   await expect(heater).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('Heater on must be from −40 to 250 °C')).toBeInViewport({ ratio: 1 });
 });

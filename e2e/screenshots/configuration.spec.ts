@@ -250,6 +250,10 @@ test('configuration: unconfirmed', async ({ app, captureScreen }) => {
   await captureScreen('configuration-unconfirmed', FULL_LENGTH);
   await app.openTab('Dashboard');
   await captureScreen('configuration-leave-unconfirmed');
+  await app.pressButton('Stay');
+  await app.evaluateFakes(({ monitors }) => monitors[0].powerOn());
+  await app.advanceTime(20_000);
+  await captureScreen('configuration-not-applied', FULL_LENGTH);
 });
 
 test('configuration: disconnected', async ({ app, captureScreen }) => {

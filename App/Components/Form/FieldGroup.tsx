@@ -1,32 +1,27 @@
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 
 import { SPACING } from '../../Theme';
-import { FieldRevealContext } from './FieldRevealContext';
+import { FieldRevealContext, type RevealTarget } from './FieldRevealContext';
 
 /**
  * Inputs with their label and message, which stay above the keyboard together. Focus events
  * bubble, so of two nested groups the outer one is revealed.
  */
 export function FieldGroup({ children }: { children: ReactNode }): ReactElement {
-  const { revealView, setFocusedField } = useContext(FieldRevealContext);
+  const { revealTarget, setFocusedField } = useContext(FieldRevealContext);
   const group = useRef<View>(null);
-  const hasFocus = useRef(false);
+  const focusedField = useRef<RevealTarget | null>(null);
 
-  function handleFocus(): void {
-    hasFocus.current = true;
-    setFocusedField(group.current);
-  }
-
-  function handleBlur(): void {
-    hasFocus.current = false;
-    setFocusedField(null);
+  function setFocusedInput(input: HostInstance | null): void {
+    focusedField.current = input && group.current && { view: group.current, anchor: input };
+    setFocusedField(focusedField.current);
   }
 
   /** An error that appears while the user types makes the group taller. */
   function handleLayout(): void {
-    if (hasFocus.current) {
-      revealView(group.current);
+    if (focusedField.current) {
+      revealTarget(focusedField.current);
     }
   }
 
@@ -34,8 +29,8 @@ export function FieldGroup({ children }: { children: ReactNode }): ReactElement 
     <View
       ref={group}
       style={styles.group}
-      onFocus={handleFocus}
-      onBlur={handleBlur}
+      onFocus={event => setFocusedInput(event.target)}
+      onBlur={() => setFocusedInput(null)}
       onLayout={handleLayout}
     >
       {children}

@@ -7,6 +7,8 @@ import { TextField } from './TextField';
 
 const FIELD_TOP = 500;
 
+const input = { measureLayout: (_form, onSuccess) => onSuccess(0, FIELD_TOP + 22, 358, 50) };
+
 let fieldHeight;
 let scrollTo;
 
@@ -21,16 +23,14 @@ beforeEach(async () => {
   scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
   jest
     .spyOn(View.prototype, 'measureLayout')
-    .mockImplementation((_content, onSuccess) => onSuccess(0, FIELD_TOP, 358, fieldHeight));
+    .mockImplementation((_form, onSuccess) => onSuccess(0, FIELD_TOP, 358, fieldHeight));
   render(
     <FormScrollView>
       <TextField label="Trip" />
     </FormScrollView>,
   );
-  // React Native's Jest mock of ScrollView does not set this ref.
-  screen.UNSAFE_getByType(ScrollView).props.innerViewRef.current = {};
   await resizeViewport(700);
-  fireEvent(getFieldLabel(), 'focus');
+  fireEvent(getFieldLabel(), 'focus', { target: input });
 });
 
 it('does not scroll to a focused field that is in view', () => {
@@ -39,14 +39,14 @@ it('does not scroll to a focused field that is in view', () => {
 
 it('scrolls the focused field above the keyboard when it opens', async () => {
   await resizeViewport(400);
-  expect(scrollTo).toHaveBeenLastCalledWith({ y: 180 });
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 188 });
 });
 
 it('scrolls further when an error appears below the focused field', async () => {
   await resizeViewport(400);
   fieldHeight += 22;
   await fireLayout(getFieldLabel());
-  expect(scrollTo).toHaveBeenLastCalledWith({ y: 202 });
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 210 });
 });
 
 it('does not scroll to a field that has lost focus', async () => {

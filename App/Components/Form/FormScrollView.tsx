@@ -1,15 +1,13 @@
-import { useMemo, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import {
-  Keyboard,
-  type HostInstance,
-  type LayoutChangeEvent,
-  type ScrollView,
-  type View,
-} from 'react-native';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
+import { SPACING } from '../../Theme';
 import { ScreenContent } from '../ScreenContent';
-import { FieldRevealContext, type FieldRevealer } from './FieldRevealContext';
+import { FieldRevealContext, type FieldRevealer, type RevealTarget } from './FieldRevealContext';
 import { getRevealOffset } from './getRevealOffset';
+
+/** The padding that `ScreenContent` puts above its children. */
+const FORM_TOP = SPACING.sm;
 
 interface FormScrollViewProps {
   /** Set when a `ScreenFooter` below it covers the bottom inset. */
@@ -23,40 +21,47 @@ interface FormScrollViewProps {
  */
 export function FormScrollView({ hasFooter, children }: FormScrollViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+  const form = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
-  const focusedField = useRef<HostInstance | null>(null);
+  const focusedField = useRef<RevealTarget | null>(null);
 
   const revealer = useMemo((): FieldRevealer => {
-    function revealView(view: HostInstance | null): void {
-      if (!view || !content.current) {
+    function revealTarget({ view, anchor }: RevealTarget): void {
+      const formView = form.current;
+      if (!formView) {
         return;
       }
-      view.measureLayout(content.current, (_left, top, _width, height) => {
-        const offset = getRevealOffset(viewport.current, { top, height });
-        if (offset !== viewport.current.top) {
-          scrollView.current?.scrollTo({ y: offset });
-        }
-      });
+      anchor.measureLayout(formView, (_anchorLeft, anchorTop) =>
+        view.measureLayout(formView, (_left, top, _width, height) => {
+          const range = { top: FORM_TOP + top, height };
+          const offset = getRevealOffset(viewport.current, range, FORM_TOP + anchorTop);
+          if (offset !== viewport.current.top) {
+            scrollView.current?.scrollTo({ y: offset });
+          }
+        }),
+      );
     }
 
-    function setFocusedField(field: HostInstance | null): void {
+    function setFocusedField(field: RevealTarget | null): void {
       focusedField.current = field;
-      revealView(field);
+      if (field) {
+        revealTarget(field);
+      }
     }
 
-    return { revealView, setFocusedField };
+    return { revealTarget, setFocusedField };
   }, []);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewport.current.height = nativeEvent.layout.height;
-    revealer.revealView(focusedField.current);
+    if (focusedField.current) {
+      revealer.revealTarget(focusedField.current);
+    }
   }
 
   return (
     <ScreenContent
       ref={scrollView}
-      innerViewRef={content as RefObject<View>}
       hasFooter={hasFooter}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
@@ -66,7 +71,11 @@ export function FormScrollView({ hasFooter, children }: FormScrollViewProps): Re
       onScrollBeginDrag={Keyboard.dismiss}
       onLayout={handleLayout}
     >
-      <FieldRevealContext value={revealer}>{children}</FieldRevealContext>
+      <View ref={form} collapsable={false} style={styles.form}>
+        <FieldRevealContext value={revealer}>{children}</FieldRevealContext>
+      </View>
     </ScreenContent>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: SPACING.sm } });

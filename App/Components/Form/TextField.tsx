@@ -93,9 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_STYLES.title.fontSize,
     color: colors.text,
-    // The surrounding outline shows focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multilineInput: {
     minHeight: 120,

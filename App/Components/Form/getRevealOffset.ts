@@ -8,9 +8,17 @@ export interface VerticalRange {
 
 const MARGIN = SPACING.sm;
 
-/** Returns the nearest scroll offset that shows `field`. If it cannot fit, its top is shown. */
-export function getRevealOffset(viewport: VerticalRange, field: VerticalRange): number {
-  const offsetShowingBottom = field.top + field.height + MARGIN - viewport.height;
-  const offsetShowingTop = field.top - MARGIN;
-  return Math.max(0, Math.min(offsetShowingTop, Math.max(viewport.top, offsetShowingBottom)));
+/**
+ * Returns the nearest scroll offset that shows `view`. A view that does not fit shows its end,
+ * where a field's error is, as far as that keeps `anchorTop` in the viewport.
+ */
+export function getRevealOffset(
+  viewport: VerticalRange,
+  view: VerticalRange,
+  anchorTop: number,
+): number {
+  const offsetShowingTop = view.top - MARGIN;
+  const offsetShowingBottom = view.top + view.height + MARGIN - viewport.height;
+  const offset = Math.max(offsetShowingBottom, Math.min(viewport.top, offsetShowingTop));
+  return Math.max(0, Math.min(offset, anchorTop - MARGIN));
 }

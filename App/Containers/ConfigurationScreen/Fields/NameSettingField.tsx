@@ -6,7 +6,7 @@ import { ChannelBadge } from '../../../Components/ChannelBadge';
 import { TextField } from '../../../Components/Form/TextField';
 import type { NameSetting } from '../../../Models/Config/Setting';
 import { MAX_NAME_LENGTH } from '../../../Models/names';
-import { SPACING } from '../../../Theme';
+import { SPACING, useIsNarrow } from '../../../Theme';
 import { useDraftValue, useTextSetting } from './useSettingField';
 
 interface NameSettingFieldProps {
@@ -18,6 +18,8 @@ interface NameSettingFieldProps {
 export function NameSettingField({ setting, channelNumber }: NameSettingFieldProps): ReactElement {
   const { text, setText, savedValue, error, isLocked } = useTextSetting(setting);
   const name = String(useDraftValue(setting));
+  // A narrow field needs its whole width for the name. The label and error carry the same facts.
+  const hasAccessories = !useIsNarrow();
   const isChanged = name !== savedValue;
   return (
     <TextField
@@ -32,6 +34,7 @@ export function NameSettingField({ setting, channelNumber }: NameSettingFieldPro
       autoComplete="off"
       returnKeyType="done"
       leading={
+        hasAccessories &&
         channelNumber !== undefined && (
           <View style={styles.badge}>
             <ChannelBadge channelNumber={channelNumber} isMuted={isLocked} />
@@ -39,6 +42,7 @@ export function NameSettingField({ setting, channelNumber }: NameSettingFieldPro
         )
       }
       trailing={
+        hasAccessories &&
         isChanged &&
         name !== setting.defaultName && (
           <AppText

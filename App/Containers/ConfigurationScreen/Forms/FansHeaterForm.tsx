@@ -18,7 +18,7 @@ function CurrentLimitFields({ load }: { load: keyof typeof CURRENT_LIMITS }): Re
       <NumberSettingPair
         first={{ setting: low, label: 'Low limit' }}
         second={{ setting: high, label: 'High limit' }}
-        hint="While on, a current outside these limits is a fault"
+        hint="Running outside these limits is a fault"
       />
       <LoadCurrent load={load} />
     </>

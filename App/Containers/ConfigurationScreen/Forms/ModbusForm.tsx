@@ -12,7 +12,7 @@ function SerialSummary(): ReactElement {
   const summary = useAppSelector(state =>
     formatSerialSettings(selectResolvedDraft(state, 'modbus').config.modbus),
   );
-  return <LivePanel label="The Modbus client must use" value={summary} />;
+  return <LivePanel label="Serial settings" value={summary} />;
 }
 
 export function ModbusForm(): ReactElement {

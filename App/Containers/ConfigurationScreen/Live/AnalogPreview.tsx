@@ -27,27 +27,24 @@ export function AnalogPreview(): ReactElement {
   const frame = useCurrentFrame();
   const { analogOut } = config.outputs;
   const { channelsEnabled } = config.thermocouples;
-  const reading = frame && findSourceChannel(analogOut.sourceChannel, frame, channelsEnabled);
-
-  if (errors[ANALOG_OUTPUT.min.path] || errors[ANALOG_OUTPUT.max.path]) {
-    return <LivePanel label="Preview" value={null} placeholder="No valid range" />;
-  }
-  if (!reading) {
-    return <LivePanel label="Preview" value={null} />;
-  }
+  const isRangeValid = !errors[ANALOG_OUTPUT.min.path] && !errors[ANALOG_OUTPUT.max.path];
+  const reading =
+    isRangeValid && frame
+      ? findSourceChannel(analogOut.sourceChannel, frame, channelsEnabled)
+      : null;
+  const fillPercent = reading ? 100 * getRangeFraction(analogOut, reading.tempC) : 0;
   return (
     <LivePanel
-      label={`Preview at ${formatTemperature(reading.tempC, unit)}`}
-      value={`${formatDecimal(computeLoopCurrentMa(analogOut, reading.tempC), 2)} mA`}
+      label={reading ? `Preview at ${formatTemperature(reading.tempC, unit)}` : 'Preview'}
+      value={reading && `${formatDecimal(computeLoopCurrentMa(analogOut, reading.tempC), 2)} mA`}
+      placeholder={isRangeValid ? undefined : 'No valid range'}
     >
       <View aria-hidden style={styles.scale}>
         <AppText variant="caption" color="textSecondary">
           {MIN_LOOP_CURRENT_MA}
         </AppText>
         <View style={styles.track}>
-          <View
-            style={[styles.fill, { width: `${100 * getRangeFraction(analogOut, reading.tempC)}%` }]}
-          />
+          <View style={[styles.fill, { width: `${fillPercent}%` }]} />
         </View>
         <AppText variant="caption" color="textSecondary">
           {MAX_LOOP_CURRENT_MA}

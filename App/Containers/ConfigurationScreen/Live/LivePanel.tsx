@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../Components/AppText';
-import { createThemedStyles, RADII, SPACING } from '../../../Theme';
+import { createThemedStyles, RADII, SPACING, useIsNarrow } from '../../../Theme';
 
 interface LivePanelProps {
   label: string;
@@ -14,7 +14,7 @@ interface LivePanelProps {
   children?: ReactNode;
 }
 
-/** A read-only value among the inputs of a form. */
+/** A read-only value among inputs. Its text never wraps, so a frame cannot move the inputs. */
 export function LivePanel({
   label,
   value,
@@ -22,16 +22,16 @@ export function LivePanel({
   children,
 }: LivePanelProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible style={styles.panel}>
-      <View style={styles.line}>
-        <AppText variant="small" color="textSecondary" style={styles.text}>
+      <View style={!isNarrow && styles.line}>
+        <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
         <AppText
           weight={value === null ? 'regular' : 'bold'}
           color={value === null ? 'textSecondary' : 'text'}
-          style={styles.text}
         >
           {value ?? placeholder}
         </AppText>
@@ -51,10 +51,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  text: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../Components/AppText';
 import { RowGroup } from '../../../Components/RowGroup';
 import type { SettingComparison } from '../../../Models/Config/diffConfig';
-import { SPACING } from '../../../Theme';
+import { SPACING, useIsNarrow } from '../../../Theme';
 
 function LabeledValue({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -19,6 +19,7 @@ function LabeledValue({ label, value }: { label: string; value: string }): React
 
 /** Each difference has the requested value as `oldText` and the monitor's as `newText`. */
 export function MismatchList({ differences }: { differences: SettingComparison[] }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <RowGroup>
       {differences.map(({ label, oldText, newText }) => (
@@ -29,7 +30,7 @@ export function MismatchList({ differences }: { differences: SettingComparison[]
           style={styles.row}
         >
           <AppText weight="medium">{label}</AppText>
-          <View style={styles.values}>
+          <View style={!isNarrow && styles.values}>
             <LabeledValue label="Requested" value={oldText} />
             <LabeledValue label="On the monitor" value={newText} />
           </View>
@@ -42,5 +43,5 @@ export function MismatchList({ differences }: { differences: SettingComparison[]
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.sm },
   values: { flexDirection: 'row', gap: SPACING.sm },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexShrink: 1, width: '100%' },
 });

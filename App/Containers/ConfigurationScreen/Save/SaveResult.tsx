@@ -11,7 +11,7 @@ import { SaveReportNotice } from './SaveReportNotice';
 /** The result of the section's last save. A new result is scrolled into view and announced. */
 export function SaveResult({ section }: { section: ConfigSection }): ReactElement | null {
   const report = useAppSelector(state => selectSaveReport(state, section));
-  const { revealView } = useContext(FieldRevealContext);
+  const { revealTarget } = useContext(FieldRevealContext);
   const container = useRef<View>(null);
   const presentedReport = useRef(report);
   if (!report) {
@@ -19,9 +19,10 @@ export function SaveResult({ section }: { section: ConfigSection }): ReactElemen
   }
 
   const handleLayout = (): void => {
-    if (report !== presentedReport.current) {
+    const view = container.current;
+    if (view && report !== presentedReport.current) {
       presentedReport.current = report;
-      revealView(container.current);
+      revealTarget({ view, anchor: view });
       AccessibilityInfo.announceForAccessibility(SAVE_TITLES[report.result]);
     }
   };
