@@ -48,6 +48,15 @@ test.describe('with a monitor', () => {
     await captureScreen('settings-file-save-order');
   });
 
+  test('saving settings that break a rule', async ({ app, captureScreen }) => {
+    await app.openTab('Device Info');
+    await app.evaluateFakes(({ monitors: [monitor] }) =>
+      monitor.setSection('thresholds', { ...monitor.config.thresholds, tripC: 90 }),
+    );
+    await app.pressButton('Save settings to a file');
+    await captureScreen('settings-file-save-invalid');
+  });
+
   test('saving a settings file without a link', async ({ app, captureScreen }) => {
     await app.openTab('Device Info');
     await app.evaluateFakes(({ monitors }) => monitors[0].powerOff());

@@ -28,7 +28,7 @@ function describeError(error: SettingsFileError): { title: string; message: stri
       return {
         title: 'The file is not valid JSON',
         message:
-          'It is incomplete, or an edit broke it. Check its commas, straight quotes, brackets and decimal points.',
+          'It is incomplete, or an edit broke it. Check its commas, straight quotes, brackets and decimal points, and remove any comments.',
       };
     case 'newerVersion':
       return {

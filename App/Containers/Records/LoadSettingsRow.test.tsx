@@ -24,7 +24,7 @@ describe('a valid file', () => {
 
   it('shows its origin and the differences by section', () => {
     expect(
-      screen.getByText(/^From Substation 4 · T2 \(SIM8-20399\), saved 1\d Mar 2026/),
+      screen.getByText(/^From Substation 4 · T2 · SIM8-20399\sSaved 1\d Mar 2026/),
     ).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Thresholds, 7 differences' })).toBeChecked();
     expect(screen.getByLabelText('Trip: from 110 °C to 130 °C')).toBeOnTheScreen();

@@ -6,8 +6,8 @@ import { AppText } from '../../Components/AppText';
 import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
 import { Notice } from '../../Components/Notice';
 import type { SheetProps } from '../../Components/Sheet';
-import { formatList } from '../../Models/Config/formatList';
-import { SECTION_TITLES, type DeviceConfig } from '../../Models/DeviceConfig';
+import { formatCount } from '../../Helpers/formatCount';
+import type { DeviceConfig } from '../../Models/DeviceConfig';
 import { describeSaveOrder } from '../../Models/Records/describeSaveOrder';
 import { applyLoadOptions, type LoadOption } from '../../Models/Records/LoadOption';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
@@ -52,20 +52,19 @@ export function LoadSettingsSheet({
     ({ title, section, optInReason }) =>
       choicesByTitle[title] ?? (!optInReason && !dirtySections.includes(section)),
   );
+  const chosenSections = uniq(chosenOptions.map(({ section }) => section));
   const target = applyLoadOptions(current, source, chosenOptions);
   const saveOrder = describeSaveOrder({ current, source, target });
 
   function loadForms(): void {
-    const sections = uniq(chosenOptions.map(({ section }) => section));
-    for (const section of sections) {
+    for (const section of chosenSections) {
       dispatch(draftLoaded({ section, savedValue: current[section], value: target[section] }));
     }
-    const titles = formatList(sections.map(section => SECTION_TITLES[section]));
     dispatch(
       toastRequested({
         tone: 'info',
         title: 'Loaded, not saved yet',
-        message: `Check and save ${titles}.`,
+        message: 'Check and save each section that has a dot.',
       }),
     );
     onLoaded?.();
@@ -75,10 +74,13 @@ export function LoadSettingsSheet({
     <ConfirmationSheet
       {...sheetProps}
       confirmLabel="Load into forms"
-      isConfirmDisabled={chosenOptions.length === 0 || isSaving}
+      isConfirmDisabled={chosenSections.length === 0 || isSaving}
       onConfirm={loadForms}
     >
-      <AppText>The monitor does not change until you save each section.</AppText>
+      <AppText>
+        {formatCount(chosenSections.length, 'section')} chosen. The monitor does not change until
+        you save.
+      </AppText>
       {saveOrder !== undefined && (
         <Notice tone="info" title="These sections depend on each other" message={saveOrder} />
       )}

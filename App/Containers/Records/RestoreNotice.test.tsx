@@ -20,7 +20,7 @@ beforeEach(async () => {
 it('does not count an unsaved edit as a difference', async () => {
   await enterText('Trip', '105');
 
-  expect(screen.getByText('Settings are as found')).toBeOnTheScreen();
+  expect(screen.getByText('Saved settings are as found')).toBeOnTheScreen();
 });
 
 it('does not claim that the settings are as found while a save is unconfirmed', async () => {
@@ -51,7 +51,7 @@ describe('after the trip point is lowered', () => {
     await pressButton('Load into forms');
     await saveThresholds();
 
-    expect(screen.getByText('Settings are as found')).toBeOnTheScreen();
+    expect(screen.getByText('Saved settings are as found')).toBeOnTheScreen();
   });
 
   it('leaves out a section with unsaved edits, and says why', async () => {

@@ -7,54 +7,47 @@ import { createNoticeStyle } from '../../Components/Notice';
 import { Touchable } from '../../Components/Touchable';
 import { formatCount } from '../../Helpers/formatCount';
 import { formatClockTime } from '../../Helpers/formatTime';
-import { listLoadOptions } from '../../Models/Records/LoadOption';
+import type { DeviceConfig } from '../../Models/DeviceConfig';
+import { listLoadOptions, type LoadOption } from '../../Models/Records/LoadOption';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectConfigHistory, selectSessionStartTime } from '../../Stores/ChangeLog/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { createThemedStyles, SPACING } from '../../Theme';
+import { createThemedStyles, SPACING, type ColorName } from '../../Theme';
 import { LoadSettingsSheet } from './LoadSettingsSheet';
 
-/**
- * Shows how the monitor's settings differ from those found at connection. It has two lines in every
- * state, so the form below does not move when a save ends.
- */
-export function RestoreNotice(): ReactElement {
+interface SummaryProps {
+  title: string;
+  detail: string;
+  color?: ColorName;
+}
+
+function Summary({ title, detail, color = 'textSecondary' }: SummaryProps): ReactElement {
   const styles = useStyles();
-  const unit = useAppSelector(selectTempUnit);
-  const { asFound, current, unconfirmedSave } = useAppSelector(selectConfigHistory);
-  const foundTime = formatClockTime(useAppSelector(selectSessionStartTime));
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  const options = listLoadOptions(current, asFound, unit);
-  const changes = options.flatMap(option => option.changes);
-
-  function renderSummary(title: string, detail: string): ReactElement {
-    const color = changes.length > 0 ? 'accent' : 'textSecondary';
-    return (
-      <>
-        <Icon name="history" color={color} />
-        <View style={styles.texts}>
-          <AppText weight="medium" color={color}>
-            {title}
-          </AppText>
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
-            {detail}
-          </AppText>
-        </View>
-      </>
-    );
-  }
-
-  if (changes.length === 0) {
-    return (
-      <View accessible style={[styles.row, styles.unchangedRow]}>
-        {unconfirmedSave
-          ? renderSummary('Settings may have changed', 'The last save is unconfirmed')
-          : renderSummary('Settings are as found', `When you connected at ${foundTime}`)}
+  return (
+    <>
+      <Icon name="history" color={color} />
+      <View style={styles.texts}>
+        <AppText weight="medium" color={color}>
+          {title}
+        </AppText>
+        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          {detail}
+        </AppText>
       </View>
-    );
-  }
+    </>
+  );
+}
 
+interface RestoreButtonProps {
+  asFound: DeviceConfig;
+  foundTime: string;
+  options: LoadOption[];
+}
+
+function RestoreButton({ asFound, foundTime, options }: RestoreButtonProps): ReactElement {
+  const styles = useStyles();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const changes = options.flatMap(option => option.changes);
   const title = `${formatCount(changes.length, 'setting')} changed`;
   // `changes` lead back to the settings as found, so `newText` is the value that was found.
   const detail = changes.map(({ label, newText }) => `${label} was ${newText}`).join(' · ');
@@ -65,7 +58,7 @@ export function RestoreNotice(): ReactElement {
         style={styles.row}
         onPress={() => setIsSheetVisible(true)}
       >
-        {renderSummary(title, detail)}
+        <Summary title={title} detail={detail} color="accent" />
         <AppText weight="bold" color="accent">
           Restore
         </AppText>
@@ -79,6 +72,34 @@ export function RestoreNotice(): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       />
     </>
+  );
+}
+
+/**
+ * Shows how the monitor's settings differ from those found at connection. It has two lines in every
+ * state, so the form below does not move when a save ends.
+ */
+export function RestoreNotice(): ReactElement {
+  const styles = useStyles();
+  const unit = useAppSelector(selectTempUnit);
+  const { asFound, current, unconfirmedSave } = useAppSelector(selectConfigHistory);
+  const foundTime = formatClockTime(useAppSelector(selectSessionStartTime));
+  const options = listLoadOptions(current, asFound, unit);
+
+  if (options.length > 0) {
+    return <RestoreButton asFound={asFound} foundTime={foundTime} options={options} />;
+  }
+  return (
+    <View accessible style={[styles.row, styles.unchangedRow]}>
+      {unconfirmedSave ? (
+        <Summary title="Settings may have changed" detail="The last save is unconfirmed" />
+      ) : (
+        <Summary
+          title="Saved settings are as found"
+          detail={`When you connected at ${foundTime}`}
+        />
+      )}
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import uniq from 'lodash/uniq';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 
@@ -19,9 +20,13 @@ interface SettingsFileSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose
   picked: PickedSettingsFile;
 }
 
-function describeOrigin({ monitor: { name, serial }, savedAt }: SettingsFile): string {
-  const monitor = name === serial ? name : `${name} (${serial})`;
-  return `From ${shortenText(monitor)}, saved ${moment(savedAt).format('D MMM YYYY, HH:mm')}`;
+function describeOrigin({ monitor, savedAt }: SettingsFile): string {
+  const name = monitor
+    ? shortenText(uniq([monitor.name, monitor.serial]).join(' · '))
+    : 'an unknown monitor';
+  return savedAt
+    ? `From ${name}\nSaved ${moment(savedAt).format('D MMM YYYY, HH:mm')}`
+    : `From ${name}`;
 }
 
 /** The preview of a settings file, or the reason why there is nothing to load. */

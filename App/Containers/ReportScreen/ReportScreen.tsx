@@ -19,7 +19,7 @@ export function ReportScreen(): ReactElement {
     <View style={styles.screen}>
       <FormScrollView hasFooter>
         <FreshnessNotice />
-        <AppText color="textSecondary" style={styles.explanation}>
+        <AppText variant="small" color="textSecondary" style={styles.explanation}>
           Everything here is optional. The report adds the monitor’s readings, its settings as found
           and as left, your changes and the alerts.
         </AppText>

@@ -79,16 +79,19 @@ const SETTINGS_SCHEMA: z.ZodMiniType<DeviceConfig> = z.strictObject({
   }),
 });
 
+const MONITOR_SCHEMA = z.object({
+  name: z.string(),
+  model: z.string(),
+  serial: z.string(),
+  firmware: z.string(),
+});
+
 export const SETTINGS_FILE_SCHEMA = z.object({
   format: z.literal(SETTINGS_FILE_FORMAT),
   version: z.literal(SETTINGS_FILE_VERSION),
-  savedAt: z.iso.datetime({ offset: true }),
-  monitor: z.object({
-    name: z.string(),
-    model: z.string(),
-    serial: z.string(),
-    firmware: z.string(),
-  }),
+  // The origin only labels the preview, so a missing or damaged one does not reject the settings.
+  savedAt: z.catch(z.optional(z.iso.datetime({ offset: true })), undefined),
+  monitor: z.catch(z.optional(MONITOR_SCHEMA), undefined),
   temperatureUnit: z.literal('C'),
   settings: SETTINGS_SCHEMA,
 });

@@ -56,8 +56,6 @@ function describeRequirement(issue: z.core.$ZodIssue): string {
       return `must have ${issue.maximum} entries`;
     case 'unrecognized_keys':
       return `has the unknown setting “${shortenText(issue.keys[0])}”`;
-    case 'invalid_format':
-      return 'must be a date and time such as 2026-03-12T14:05:00+01:00';
     default:
       return 'is not valid';
   }

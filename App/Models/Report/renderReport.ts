@@ -102,14 +102,15 @@ function renderNotes({ texts }: ReportForm): Markup | null {
       );
 }
 
-function renderSignature(report: ReportData): Markup {
+function renderSignature({ texts }: ReportForm): Markup {
   return renderSection(
-    { title: 'Sign-off', subtitle: describeReport(report) },
+    {
+      title: 'Sign-off',
+      subtitle: 'Covers the whole report, including the settings, change log and alerts below.',
+    },
     html`<table class="signature">
         <tr>
-          <td style="width: 36%">
-            <bdi>${report.form.texts.technician.trim()}</bdi><small>Technician</small>
-          </td>
+          <td style="width: 36%"><bdi>${texts.technician.trim()}</bdi><small>Technician</small></td>
           <td><small>Signature</small></td>
           <td style="width: 22%"><small>Date</small></td>
         </tr>
@@ -140,10 +141,11 @@ export function renderReport(report: ReportData): string {
             renderChecklist(report.form),
             renderReadings(report),
             renderNotes(report.form),
+            renderSignature(report.form),
             renderSettings(report),
             renderChangeLog(report),
             renderAlerts(report),
-            renderSignature(report),
+            html`<p class="footnote ending">End of report. ${describeReport(report)}</p>`,
             report.isDemo && html`<div class="demo-mark"></div>`,
           ]}
         </main>

@@ -15,11 +15,20 @@ import {
 
 const DIFFERENCE_MARK = '●';
 
-const COLUMNS = [
-  { title: 'Setting', widthPercent: 42 },
-  { title: 'As found', widthPercent: 29 },
-  { title: 'As left', widthPercent: 29 },
-];
+interface SettingsTable {
+  sections: ConfigSection[];
+  valueWidthPercent: number;
+}
+
+// The left table has the longest labels, and the right one the longest values: the names.
+const LEFT_TABLE: SettingsTable = {
+  sections: ['thresholds', 'thermocouples', 'outputs'],
+  valueWidthPercent: 30,
+};
+const RIGHT_TABLE: SettingsTable = {
+  sections: ['fansHeater', 'modbus', 'names'],
+  valueWidthPercent: 33,
+};
 
 function renderSettingRow({
   label,
@@ -38,14 +47,22 @@ function renderSettingRow({
     : renderRow([label, oldText, asLeft]);
 }
 
-function renderSettingsTable(sections: ConfigSection[], { configs, tempUnit }: ReportData): Markup {
+function renderSettingsTable(
+  { sections, valueWidthPercent }: SettingsTable,
+  { configs, tempUnit }: ReportData,
+): Markup {
+  const columns = [
+    { title: 'Setting', widthPercent: 100 - 2 * valueWidthPercent },
+    { title: 'As found', widthPercent: valueWidthPercent },
+    { title: 'As left', widthPercent: valueWidthPercent },
+  ];
   const rows = sections.map(section => [
     html`<tr class="group">
-      <td colspan="${COLUMNS.length}">${SECTION_TITLES[section]}</td>
+      <td colspan="${columns.length}">${SECTION_TITLES[section]}</td>
     </tr>`,
     compareWithAsFound(section, configs, tempUnit).map(renderSettingRow),
   ]);
-  return renderTable(COLUMNS, rows);
+  return renderTable(columns, rows);
 }
 
 export function renderSettings(report: ReportData): Markup {
@@ -63,8 +80,8 @@ export function renderSettings(report: ReportData): Markup {
   return renderSection(
     { title: 'Settings', subtitle },
     renderColumns(
-      renderSettingsTable(['thresholds', 'thermocouples', 'outputs'], report),
-      renderSettingsTable(['fansHeater', 'modbus', 'names'], report),
+      renderSettingsTable(LEFT_TABLE, report),
+      renderSettingsTable(RIGHT_TABLE, report),
     ),
   );
 }

@@ -63,7 +63,7 @@ export const REPORT_STYLE = html`<style>
   }
   th,
   td {
-    padding: 2.5pt 5pt;
+    padding: 2.5pt 4pt;
     text-align: left;
     vertical-align: top;
   }
@@ -91,7 +91,7 @@ export const REPORT_STYLE = html`<style>
   }
   .heading {
     margin-bottom: 4pt;
-    padding: 0 5pt;
+    padding: 0 4pt;
     page-break-after: avoid;
     break-after: avoid;
   }
@@ -137,7 +137,7 @@ export const REPORT_STYLE = html`<style>
   .notes {
     margin: 0;
     font: inherit;
-    padding: 0 5pt;
+    padding: 0 4pt;
     white-space: pre-wrap;
     unicode-bidi: plaintext;
   }
@@ -167,6 +167,7 @@ export const REPORT_STYLE = html`<style>
     font-size: 8pt;
     font-weight: 700;
     line-height: 12pt;
+    vertical-align: top;
     text-align: center;
     color: ${colors.onFill};
   }
@@ -183,9 +184,13 @@ export const REPORT_STYLE = html`<style>
   }
   .footnote {
     margin-top: 10pt;
-    padding: 0 5pt;
+    padding: 0 4pt;
     font-size: 8pt;
     color: ${colors.textSecondary};
+  }
+  .ending {
+    page-break-before: avoid;
+    break-before: avoid;
   }
   .demo-mark {
     position: absolute;

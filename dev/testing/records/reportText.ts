@@ -8,9 +8,11 @@ export function getVisibleText(html: string): string {
 
 /** Returns the visible text of the report section whose heading is `title`. */
 export function getSectionText(html: string, title: string): string {
-  const section = html.split('<section').find(part => part.includes(`<h2>${title}</h2>`));
+  const section = html
+    .match(/<section.*?<\/section>/gs)
+    ?.find(part => part.includes(`<h2>${title}</h2>`));
   if (section === undefined) {
     throw new Error(`The report has no section with title "${title}".`);
   }
-  return getVisibleText(`<section${section}`);
+  return getVisibleText(section);
 }
