@@ -43,3 +43,8 @@ body {
 .phone-screen :is(input, textarea) {
   outline: none;
 }
+
+/* On a phone, text can shrink below its longest word, which then breaks. */
+[dir='auto'] {
+  min-width: 0;
+}
