@@ -10,6 +10,7 @@ import { ScreenFooter } from '../../Components/ScreenFooter';
 import { useServices } from '../../Services/ServicesContext';
 import { selectHasSession } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
+import { EndSessionWarning } from '../Records/EndSessionWarning';
 import { useStyles } from './RecoveryScreenStyle';
 
 interface RecoveryScreenProps {
@@ -42,6 +43,7 @@ export function RecoveryScreen({ error, onReload }: RecoveryScreenProps): ReactE
               : 'Your remembered monitors are kept. Reload to continue.'
           }
         />
+        <EndSessionWarning />
         <AppText selectable variant="small" color="textSecondary" style={styles.detail}>
           {error.message}
         </AppText>
