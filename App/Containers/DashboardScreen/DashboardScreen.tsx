@@ -7,6 +7,7 @@ import type { TabScreenProps } from '../../Navigation/routes';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { selectDeviceInfo } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
+import { useIsLandscape } from '../../Theme';
 import { useScreenWakeLock } from '../useScreenWakeLock';
 import { AlertSummary } from './AlertSummary';
 import { AuxiliaryReadings } from './AuxiliaryReadings';
@@ -28,8 +29,9 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
     number => thermocouples.channelsEnabled[number - 1],
   );
   const disabledChannels = CHANNEL_NUMBERS.filter(number => !enabledChannels.includes(number));
-  // Six channels would leave a wide screen's second row of four half empty.
-  const channelColumnCounts = enabledChannels.length === 6 ? [3, 2] : [4, 2];
+  // Six channels would leave a second row of four half empty.
+  const landscapeColumnCount = enabledChannels.length === 6 ? 3 : 4;
+  const channelColumnCounts = useIsLandscape() ? [landscapeColumnCount, 2] : [2];
 
   return (
     <ScreenContent isFullWidth>
