@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_CONFIG } from '../../../dev/FakeTransport';
-import { openTab, pressButton, runAction } from '../../../dev/testing';
+import { openTab, pressButton, pressElement, runAction } from '../../../dev/testing';
 import {
   chooseSettingsFile,
   getCheckbox,
   renderConnectedApp,
+  saveSection,
   toggleCheckbox,
 } from '../../../dev/testing/records/recordActions';
 import { editSettingsFile, VERSION_1_TEXT } from '../../../dev/testing/records/settingsFileSamples';
@@ -119,6 +120,35 @@ it('gives the order of saves when an output needs a channel that is disabled now
   );
 
   expect(screen.getByText(/^Save Thermocouples before Outputs/)).toBeOnTheScreen();
+});
+
+it('gives steps that reach the file’s settings when two sections block each other', async () => {
+  const { outputs } = DEFAULT_CONFIG;
+  app.monitor.setSection('outputs', {
+    ...outputs,
+    analogOut: { ...outputs.analogOut, sourceChannel: 6 },
+  });
+  const text = editSettingsFile({
+    'settings.thermocouples.channelsEnabled.5': false,
+    'settings.outputs.analogOut.sourceChannel': 7,
+  });
+  await chooseSettingsFile(app, text);
+  expect(screen.getByText(/Switch Channel 6 back on and save Thermocouples/)).toBeOnTheScreen();
+
+  await pressButton('Load into forms');
+  await pressButton(/^Thermocouples,/);
+  await pressButton(/^Outputs,/);
+  await pressElement(screen.getByRole('switch', { name: 'Enable Ch 6' }));
+  await saveSection('Thermocouples');
+  await saveSection('Outputs');
+  await pressElement(screen.getByRole('switch', { name: 'Enable Ch 6' }));
+  await saveSection('Thermocouples');
+
+  const { settings } = JSON.parse(text);
+  expect(app.monitor.config).toMatchObject({
+    thermocouples: settings.thermocouples,
+    outputs: settings.outputs,
+  });
 });
 
 it('says so when the file has no differences', async () => {

@@ -5,7 +5,7 @@ import {
   getCheckbox,
   openThresholds,
   renderConnectedApp,
-  saveThresholds,
+  saveSection,
   saveTrip,
   toggleCheckbox,
 } from '../../../dev/testing/records/recordActions';
@@ -49,7 +49,7 @@ describe('after the trip point is lowered', () => {
   it('shows no difference once the loaded value is saved', async () => {
     await pressButton(/^Restore/);
     await pressButton('Load into forms');
-    await saveThresholds();
+    await saveSection('Thresholds');
 
     expect(screen.getByText('Saved settings are as found')).toBeOnTheScreen();
   });

@@ -16,7 +16,7 @@ import {
   openReport,
   openThresholds,
   renderConnectedApp,
-  saveThresholds,
+  saveSection,
   saveTrip,
   saveTripUnconfirmed,
   shareReport,
@@ -123,7 +123,7 @@ describe('the shared report', () => {
     await saveTrip('105');
     await pressButton(/^Restore/);
     await pressButton('Load into forms');
-    await saveThresholds();
+    await saveSection('Thresholds');
     await openReport();
 
     expect(getSectionText(await shareReport(app), 'Change log')).toMatch(

@@ -1,7 +1,7 @@
 import { formatCount } from '../../Helpers/formatCount';
 import { formatElapsedTime } from '../../Helpers/formatTime';
 import { describeAlert, getAlertSeverity, type AlertEvent } from '../AlertEvent';
-import type { Content, Markup } from './html';
+import type { Content, Markup } from './buildHtml';
 import type { ReportData } from './ReportData';
 import {
   formatEventTime,

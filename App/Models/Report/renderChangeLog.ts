@@ -7,7 +7,7 @@ import { SECTION_TITLES } from '../DeviceConfig';
 import { CHANNEL_NUMBERS } from '../LiveFrame';
 import type { ChangeLogEntry, PeakResetEntry, SaveEntry } from '../Records/ChangeLogEntry';
 import type { TemperatureUnit } from '../temperature';
-import { html, type Content, type Markup } from './html';
+import { buildHtml, type Content, type Markup } from './buildHtml';
 import type { ReportData } from './ReportData';
 import {
   formatEventTime,
@@ -54,7 +54,7 @@ function listSavedValues(save: SaveEntry, unit: TemperatureUnit): ValueCells[] {
     ({ path, label, oldText, newText }) => {
       const mismatch = mismatches.find(setting => setting.path === path);
       const readBack = mismatch
-        ? html`<br />${renderStatus('critical', `Read back: ${mismatch.newText}`)}`
+        ? buildHtml`<br />${renderStatus('critical', `Read back: ${mismatch.newText}`)}`
         : null;
       return [label, oldText, [newText, readBack]];
     },
@@ -94,13 +94,13 @@ function renderEntry(entry: ChangeLogEntry, { tempUnit, createdAt }: ReportData)
   const rowCount = otherRows.length + 1;
   const { tone, label } = RESULTS[entry.result];
   const resultDetail = describeResult(entry, createdAt);
-  return html`<tbody class="entry unbroken">
+  return buildHtml`<tbody class="entry unbroken">
     <tr>
       <td rowspan="${rowCount}">${formatEventTime(entry.ts, createdAt)}</td>
       <td rowspan="${rowCount}">${isSave ? SECTION_TITLES[entry.section] : 'Peak reset'}</td>
       ${renderCells(firstRow)}
       <td rowspan="${rowCount}">
-        ${renderStatus(tone, label)}${resultDetail !== null && html`<br />${renderSecondary(resultDetail)}`}
+        ${renderStatus(tone, label)}${resultDetail !== null && buildHtml`<br />${renderSecondary(resultDetail)}`}
       </td>
     </tr>
     ${otherRows.map(cells => renderRow(cells))}

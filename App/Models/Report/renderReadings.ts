@@ -8,7 +8,7 @@ import {
   type RelayId,
 } from '../LiveFrame';
 import { getRelayLabel } from '../names';
-import { html, type Content, type Markup } from './html';
+import { buildHtml, type Content, type Markup } from './buildHtml';
 import type { ReportData } from './ReportData';
 import {
   formatOptionalTemperature,
@@ -34,7 +34,7 @@ function renderChannelRow(
 ): Markup {
   const { names, thermocouples } = configs.current;
   const badgeColor = LIGHT_THEME.seriesColors[index - 1];
-  const name = html`<span class="badge" style="background: ${badgeColor}">${index}</span
+  const name = buildHtml`<span class="badge" style="background: ${badgeColor}">${index}</span
     >${names.channels[index - 1]}`;
   if (!thermocouples.channelsEnabled[index - 1]) {
     return renderRow([name, 'Disabled', NO_VALUE], 'secondary');
@@ -51,7 +51,7 @@ function renderRelayState(relayId: RelayId, isOn: boolean): Content {
   if (!isOn) {
     return renderSecondary('Off');
   }
-  return tone ? renderStatus(tone, 'On') : html`<b>On</b>`;
+  return tone ? renderStatus(tone, 'On') : buildHtml`<b>On</b>`;
 }
 
 function renderFrame(frame: LiveFrame, report: ReportData): Markup[] {

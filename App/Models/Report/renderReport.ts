@@ -1,4 +1,4 @@
-import { html, type Markup } from './html';
+import { buildHtml, type Markup } from './buildHtml';
 import { renderAlerts } from './renderAlerts';
 import { renderChangeLog } from './renderChangeLog';
 import { renderReadings } from './renderReadings';
@@ -43,7 +43,7 @@ function describeReport(report: ReportData): string {
 }
 
 function renderHeader(report: ReportData): Markup {
-  return html`<header>
+  return buildHtml`<header>
     <table>
       <tr>
         <td style="width: 64%">
@@ -57,7 +57,7 @@ function renderHeader(report: ReportData): Markup {
 }
 
 function renderFlag({ tone, title, message }: ReportFlag): Markup {
-  return html`<p class="notice unbroken ${tone}"><b>${title}.</b> <span>${message}</span></p>`;
+  return buildHtml`<p class="notice unbroken ${tone}"><b>${title}.</b> <span>${message}</span></p>`;
 }
 
 function renderIdentity({ form, displayName, info }: ReportData): Markup {
@@ -98,7 +98,7 @@ function renderNotes({ texts }: ReportForm): Markup | null {
     ? null
     : renderSection(
         { title: 'Notes', canSpanPages: true },
-        html`<pre class="notes">${notes}</pre>`,
+        buildHtml`<pre class="notes">${notes}</pre>`,
       );
 }
 
@@ -108,7 +108,7 @@ function renderSignature({ texts }: ReportForm): Markup {
       title: 'Sign-off',
       subtitle: 'Covers the whole report, including the settings, change log and alerts below.',
     },
-    html`<table class="signature">
+    buildHtml`<table class="signature">
         <tr>
           <td style="width: 36%"><bdi>${texts.technician.trim()}</bdi><small>Technician</small></td>
           <td><small>Signature</small></td>
@@ -124,7 +124,7 @@ function renderSignature({ texts }: ReportForm): Markup {
 
 /** Returns the commissioning report as a self-contained HTML document for printing on A4. */
 export function renderReport(report: ReportData): string {
-  return html`<!doctype html>
+  return buildHtml`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
@@ -145,8 +145,8 @@ export function renderReport(report: ReportData): string {
             renderSettings(report),
             renderChangeLog(report),
             renderAlerts(report),
-            html`<p class="footnote ending">End of report. ${describeReport(report)}</p>`,
-            report.isDemo && html`<div class="demo-mark"></div>`,
+            buildHtml`<p class="footnote ending">End of report. ${describeReport(report)}</p>`,
+            report.isDemo && buildHtml`<div class="demo-mark"></div>`,
           ]}
         </main>
       </body>

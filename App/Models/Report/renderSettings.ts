@@ -2,7 +2,7 @@ import { formatCount } from '../../Helpers/formatCount';
 import { diffConfig } from '../Config/diffConfig';
 import { SECTION_TITLES, type ConfigSection } from '../DeviceConfig';
 import { compareWithAsFound, type AsFoundComparison } from '../Records/compareWithAsFound';
-import { html, type Markup } from './html';
+import { buildHtml, type Markup } from './buildHtml';
 import type { ReportData } from './ReportData';
 import {
   formatEventTime,
@@ -38,9 +38,9 @@ function renderSettingRow({
   unconfirmedText,
 }: AsFoundComparison): Markup {
   const asLeft = [
-    isChanged ? html`<b>${newText}</b>` : newText,
+    isChanged ? buildHtml`<b>${newText}</b>` : newText,
     unconfirmedText !== null &&
-      html`<br />${renderStatus('warning', `Unconfirmed: may be ${unconfirmedText}`)}`,
+      buildHtml`<br />${renderStatus('warning', `Unconfirmed: may be ${unconfirmedText}`)}`,
   ];
   return isChanged
     ? renderRow([`${DIFFERENCE_MARK} ${label}`, oldText, asLeft], 'changed')
@@ -57,7 +57,7 @@ function renderSettingsTable(
     { title: 'As left', widthPercent: valueWidthPercent },
   ];
   const rows = sections.map(section => [
-    html`<tr class="group">
+    buildHtml`<tr class="group">
       <td colspan="${columns.length}">${SECTION_TITLES[section]}</td>
     </tr>`,
     compareWithAsFound(section, configs, tempUnit).map(renderSettingRow),

@@ -4,7 +4,7 @@ import { NO_VALUE } from '../../Helpers/formatDecimal';
 import { formatClockTime } from '../../Helpers/formatTime';
 import { formatTemperature, type TemperatureUnit } from '../temperature';
 import type { Toast } from '../Toast';
-import { html, type Content, type Markup } from './html';
+import { buildHtml, type Content, type Markup } from './buildHtml';
 
 export type ReportTone = Toast['tone'] | 'secondary';
 
@@ -30,25 +30,25 @@ export function formatOptionalTemperature(valueC: number | null, unit: Temperatu
 }
 
 export function renderStatus(tone: ReportTone, text: string): Markup {
-  return html`<b class="${tone}">${text}</b>`;
+  return buildHtml`<b class="${tone}">${text}</b>`;
 }
 
 export function renderSecondary(content: Content): Markup {
-  return html`<span class="secondary">${content}</span>`;
+  return buildHtml`<span class="secondary">${content}</span>`;
 }
 
 export function renderCells(cells: Content[]): Markup[] {
-  return cells.map(cell => html`<td>${cell}</td>`);
+  return cells.map(cell => buildHtml`<td>${cell}</td>`);
 }
 
 export function renderRow(cells: Content[], className = ''): Markup {
-  return html`<tr class="${className}">
+  return buildHtml`<tr class="${className}">
     ${renderCells(cells)}
   </tr>`;
 }
 
 export function renderColumns(left: Markup, right: Markup): Markup {
-  return html`<table>
+  return buildHtml`<table>
     <tr>
       <td class="left-column">${left}</td>
       <td class="right-column">${right}</td>
@@ -58,9 +58,9 @@ export function renderColumns(left: Markup, right: Markup): Markup {
 
 export function renderTable(columns: Column[], rows: Content): Markup {
   const headers = columns.map(
-    ({ title, widthPercent }) => html`<th style="width: ${widthPercent}%">${title}</th>`,
+    ({ title, widthPercent }) => buildHtml`<th style="width: ${widthPercent}%">${title}</th>`,
   );
-  return html`<table class="data">
+  return buildHtml`<table class="data">
     <thead>
       <tr>
         ${headers}
@@ -81,7 +81,7 @@ export function renderSection(
   { title, subtitle = null, canSpanPages = false }: Section,
   body: Content,
 ): Markup {
-  return html`<section class="${canSpanPages ? '' : 'unbroken'}">
+  return buildHtml`<section class="${canSpanPages ? '' : 'unbroken'}">
     <div class="heading unbroken">
       <h2>${title}</h2>
       <p class="secondary">${subtitle}</p>
@@ -95,11 +95,12 @@ export function renderFacts(rows: { label: string; value: string }[][]): Markup 
   const tableRows = rows.map(facts =>
     renderRow(
       facts.map(
-        ({ label, value }) => html`<small>${label}</small><bdi>${value.trim() || NO_VALUE}</bdi>`,
+        ({ label, value }) =>
+          buildHtml`<small>${label}</small><bdi>${value.trim() || NO_VALUE}</bdi>`,
       ),
     ),
   );
-  return html`<table class="facts">
+  return buildHtml`<table class="facts">
     ${tableRows}
   </table>`;
 }

@@ -28,15 +28,15 @@ export async function openThresholds(): Promise<void> {
   await pressButton(/^Thresholds,/);
 }
 
-export async function saveThresholds(): Promise<void> {
-  await pressButton('Save Thresholds');
+export async function saveSection(title: string): Promise<void> {
+  await pressButton(`Save ${title}`);
   await advanceTime(SAVE_DURATION_MS);
 }
 
 /** Requires the open Thresholds form, and a value that needs no confirmation. */
 export async function saveTrip(text: string): Promise<void> {
   await enterText('Trip', text);
-  await saveThresholds();
+  await saveSection('Thresholds');
 }
 
 /** Drops the link during the write, keeps it down, and ends on Device Info with no draft. */

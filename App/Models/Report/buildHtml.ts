@@ -1,6 +1,6 @@
 import escape from 'lodash/escape';
 
-/** HTML that `html` built, and therefore inserts without escaping. */
+/** HTML that `buildHtml` built, and therefore inserts without escaping. */
 export interface Markup {
   readonly source: string;
 }
@@ -19,7 +19,7 @@ function renderContent(content: Content): string {
 }
 
 /** A template tag that escapes every interpolated string, so users' text never becomes markup. */
-export function html(literals: TemplateStringsArray, ...contents: Content[]): Markup {
+export function buildHtml(literals: TemplateStringsArray, ...contents: Content[]): Markup {
   return {
     source: literals.reduce(
       (source, literal, index) => source + renderContent(contents[index - 1]) + literal,
