@@ -44,7 +44,7 @@ test.describe('on a small touch screen', () => {
 
   test('a horizontal drag moves the cursor', async ({ app, page }) => {
     await openGraphs(app, 5 * 60_000);
-    await dragFinger(app, page, -120, 4);
+    await dragFinger(app, page, -80, 4);
     await expect(locateCursor(page)).toHaveText(/At 14:05:/);
   });
 

@@ -16,7 +16,7 @@ import { selectConnectionTarget, selectHasSession } from '../Stores/Connection/s
 import { useAppSelector, useAppStore } from '../Stores/hooks';
 import { MonitorScreenLayout } from './MonitorScreenLayout';
 import { MonitorTabs } from './MonitorTabs';
-import type { RootStackParams } from './routes';
+import type { RootStackParams, StackScreenProps } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -33,6 +33,20 @@ interface DrillDownLayoutArgs {
 
 function renderDrillDownLayout({ options, children }: DrillDownLayoutArgs): ReactElement {
   return <MonitorScreenLayout title={options.title}>{children}</MonitorScreenLayout>;
+}
+
+function renderChannelGraphLayout({
+  route,
+  children,
+}: Pick<StackScreenProps<'ChannelGraph'>, 'route'> & { children: ReactElement }): ReactElement {
+  return (
+    <MonitorScreenLayout
+      title={`Channel ${route.params.channelNumber}`}
+      actions={renderExportButton()}
+    >
+      {children}
+    </MonitorScreenLayout>
+  );
 }
 
 export function RootStack(): ReactElement {
@@ -66,14 +80,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen
             name="ChannelGraph"
             component={ChannelGraphScreen}
-            layout={({ route, children }) => (
-              <MonitorScreenLayout
-                title={`Channel ${route.params.channelNumber}`}
-                actions={renderExportButton()}
-              >
-                {children}
-              </MonitorScreenLayout>
-            )}
+            layout={renderChannelGraphLayout}
           />
           <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Report' }} />
         </Stack.Group>

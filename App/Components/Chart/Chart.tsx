@@ -105,6 +105,6 @@ export function Chart(props: ChartProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingTop: 0, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   // The cursor's button overlaps the plot's empty top inset, which leaves more height for data.
-  title: { zIndex: 1, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+  title: { zIndex: 1, marginBottom: -SPACING.sm },
   body: { flexGrow: 1, minHeight: 1 },
 });

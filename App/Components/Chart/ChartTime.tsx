@@ -56,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.sm,
   },
   chip: {
     flexDirection: 'row',

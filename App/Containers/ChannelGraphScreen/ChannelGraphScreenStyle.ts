@@ -6,7 +6,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   lineText: { flexShrink: 1 },
   figure: {
     flexGrow: 1,
-    marginHorizontal: -SPACING.xs,
+    marginLeft: -SPACING.xs,
     padding: SPACING.xs,
     borderRadius: RADII.control,
   },

@@ -12,7 +12,7 @@ import {
   getSeriesReading,
   MISSING_READING,
 } from '../../Models/Chart/Series';
-import type { Sample } from '../../Models/Samples/Sample';
+import { createSample, type Sample } from '../../Models/Samples/Sample';
 import { getThresholdLevel } from '../../Models/thresholdLevel';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
@@ -41,7 +41,7 @@ export function ChannelSummary({ channelNumber, cursorSample }: ChannelSummaryPr
   const series = getChannelSeries(channelNumber);
   const channel = frame?.channels[channelNumber - 1];
   const { channelsEnabled } = thermocouples;
-  const sample = cursorSample ?? (frame && { ...frame, channelsEnabled });
+  const sample = cursorSample ?? (frame && createSample(frame, channelsEnabled));
   const tempC = sample && series.getValue(sample);
   const isPast = cursorSample !== null || isStale;
 

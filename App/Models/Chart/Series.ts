@@ -74,13 +74,12 @@ export function getSeriesReading(
   unit: TemperatureUnit,
 ): SeriesReading {
   if (series.kind === 'temperature') {
-    const index = series.channelNumber - 1;
-    const { fault } = sample.channels[index];
-    if (!sample.channelsEnabled[index]) {
+    const value = sample.channelValues[series.channelNumber - 1];
+    if (value === 'disabled') {
       return { status: 'missing', text: 'Disabled' };
     }
-    if (fault !== 'none') {
-      return { status: 'faulted', text: CHANNEL_FAULT_LABELS[fault] };
+    if (typeof value === 'string') {
+      return { status: 'faulted', text: CHANNEL_FAULT_LABELS[value] };
     }
   }
   return formatSeriesValue(series, series.getValue(sample), unit);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 
 import {
-  createSample,
+  createTestSample,
   createSteadySamples,
   createWindow,
   FIRST_TS,
@@ -23,23 +23,23 @@ function drawSamples(samples, bucketMs = 20_000) {
 }
 
 test('a line continues across an interval of exactly 10 s', () => {
-  expect(drawSamples([createSample(55_000), createSample(65_000)]).lines).toHaveLength(1);
+  expect(drawSamples([createTestSample(55_000), createTestSample(65_000)]).lines).toHaveLength(1);
 });
 
 test('a line breaks at an interval of over 10 s', () => {
-  const samples = [0, 2000, 12_001, 14_001].map(elapsedMs => createSample(elapsedMs));
+  const samples = [0, 2000, 12_001, 14_001].map(elapsedMs => createTestSample(elapsedMs));
   expect(drawSamples(samples).lines).toHaveLength(2);
 });
 
-test('a faulted sample is a gap, even if it carries a temperature', () => {
+test('a faulted sample is a gap', () => {
   const samples = createSteadySamples(10_000);
-  samples[2].channels[0].fault = 'shorted';
+  samples[2].channelValues[0] = 'shorted';
   expect(drawSamples(samples).lines).toHaveLength(2);
 });
 
 test('an hour of noise is reduced to at most four points a bucket', () => {
   const samples = createSteadySamples(60 * MINUTE_MS).map((_sample, index) =>
-    createSample(index * 2000, (index * 37) % 101),
+    createTestSample(index * 2000, (index * 37) % 101),
   );
   expect(drawSamples(samples, 30_000).lines[0].length).toBeLessThanOrEqual(4 * 120);
 });
@@ -61,7 +61,7 @@ describe('for any samples and bucket duration', () => {
   function assertProperty(check) {
     fc.assert(
       fc.property(readings, fc.integer({ min: 100, max: 90_000 }), (points, bucketMs) => {
-        const samples = points.map(({ x, y }) => createSample(x, y));
+        const samples = points.map(({ x, y }) => createTestSample(x, y));
         check(points, drawSamples(samples, bucketMs), bucketMs);
       }),
       { numRuns: 300 },

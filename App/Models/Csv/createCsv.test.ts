@@ -2,15 +2,14 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import {
-  createSample,
+  createTestSample,
   createWindow,
-  enableChannels,
   FIRST_TS,
 } from '../../../dev/testing/graphs/createSamples';
 import { DEFAULT_NAMES } from '../names';
 import { createCsv } from './createCsv';
 
-const SAMPLES = [createSample(0, 78), createSample(2000, -5.5)];
+const SAMPLES = [createTestSample(0, 78), createTestSample(2000, -5.5)];
 
 const parseCsv = text => Papa.parse(text, { delimiter: ',', skipEmptyLines: true }).data;
 const exportRows = (samples, names = DEFAULT_NAMES) =>
@@ -39,15 +38,15 @@ test('a timestamp parses back to the time of its sample', () => {
 });
 
 test('a missing reading is an empty cell', () => {
-  const [, row] = exportRows([createSample(0, null, { boardTempC: null }), createSample(2000)]);
+  const [, row] = exportRows([
+    { ...createTestSample(0, null), boardTempC: null },
+    createTestSample(2000),
+  ]);
   expect(row.slice(1, 5)).toEqual(['', '4.8', '0.0', '']);
 });
 
 test('a channel that was enabled for part of the window has cells for that part only', () => {
-  const rows = exportRows([
-    createSample(0, 60, { channelsEnabled: enableChannels(1, 8) }),
-    createSample(2000),
-  ]);
+  const rows = exportRows([createTestSample(0, 60, [1, 8]), createTestSample(2000)]);
   expect(rows.map(row => row[2])).toEqual(['Ch 8 (°C)', '60.0', '']);
 });
 

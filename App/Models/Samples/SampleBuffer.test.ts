@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {
   createBuffer,
-  createSample,
+  createTestSample,
   createSteadySamples,
 } from '../../../dev/testing/graphs/createSamples';
 import { appendSample, MINUTE_MS } from './SampleBuffer';
@@ -24,15 +24,15 @@ test('stores every frame when frames arrive less often than every 2 s', () => {
 test('loses no frame to delays of up to 1.9 s', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(1900), { minLength: 100 }), delaysMs => {
-      const samples = delaysMs.map((delayMs, index) => createSample(index * 2000 + delayMs));
+      const samples = delaysMs.map((delayMs, index) => createTestSample(index * 2000 + delayMs));
       expect(createBuffer(samples).blocks.flat()).toEqual(samples);
     }),
   );
 });
 
 test('does not store a burst of frames to make up for an outage', () => {
-  const burst = [60_000, 60_010, 60_020, 60_030].map(elapsedMs => createSample(elapsedMs));
-  expect(countSamples(createBuffer([createSample(0), ...burst]))).toBe(2);
+  const burst = [60_000, 60_010, 60_020, 60_030].map(elapsedMs => createTestSample(elapsedMs));
+  expect(countSamples(createBuffer([createTestSample(0), ...burst]))).toBe(2);
 });
 
 test('keeps 60 minutes and the minute in progress', () => {
@@ -41,11 +41,15 @@ test('keeps 60 minutes and the minute in progress', () => {
 });
 
 test('drops everything before an outage of over 60 minutes', () => {
-  const buffer = createBuffer([createSample(0), createSample(2000), createSample(61 * MINUTE_MS)]);
+  const buffer = createBuffer([
+    createTestSample(0),
+    createTestSample(2000),
+    createTestSample(61 * MINUTE_MS),
+  ]);
   expect(countSamples(buffer)).toBe(1);
 });
 
 test('an append leaves a completed block identical', () => {
   const buffer = createBuffer(createSteadySamples(90_000));
-  expect(appendSample(buffer, createSample(90_000)).blocks[0]).toBe(buffer.blocks[0]);
+  expect(appendSample(buffer, createTestSample(90_000)).blocks[0]).toBe(buffer.blocks[0]);
 });

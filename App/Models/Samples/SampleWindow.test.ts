@@ -1,15 +1,14 @@
 import {
-  createSample,
+  createTestSample,
   createSteadySamples,
   createWindow,
-  enableChannels,
   FIRST_TS,
 } from '../../../dev/testing/graphs/createSamples';
 import { MINUTE_MS } from './SampleBuffer';
 import { findNearestSample, listWindowChannels } from './SampleWindow';
 
 test('there is no window before the second sample', () => {
-  expect(createWindow([createSample(0)])).toBeNull();
+  expect(createWindow([createTestSample(0)])).toBeNull();
 });
 
 test.each([1, 5, 15, 60])('a full %i min window has 30 samples a minute', windowMin => {
@@ -19,9 +18,9 @@ test.each([1, 5, 15, 60])('a full %i min window has 30 samples a minute', window
 
 describe('listWindowChannels', () => {
   const samples = [
-    createSample(0, 50, { channelsEnabled: enableChannels(1, 7) }),
-    createSample(70_000, 50, { channelsEnabled: enableChannels(1, 2) }),
-    createSample(72_000, 50, { channelsEnabled: enableChannels(1) }),
+    createTestSample(0, 50, [1, 7]),
+    createTestSample(70_000, 50, [1, 2]),
+    createTestSample(72_000, 50, [1]),
   ];
 
   test('includes a channel that was disabled during the window', () => {
@@ -40,6 +39,6 @@ test.each([
   ['early in an outage', 61_000, 2000],
   ['late in an outage', 120_000, 180_000],
 ])('finds the nearest sample to a time %s', (_description, elapsedMs, expectedMs) => {
-  const sampleWindow = createWindow([0, 2000, 180_000].map(time => createSample(time)));
+  const sampleWindow = createWindow([0, 2000, 180_000].map(time => createTestSample(time)));
   expect(findNearestSample(sampleWindow, FIRST_TS + elapsedMs).ts).toBe(FIRST_TS + expectedMs);
 });

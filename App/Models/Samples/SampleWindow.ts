@@ -35,7 +35,9 @@ export function createSampleWindow(buffer: SampleBuffer, durationMs: number): Sa
 }
 
 const listBlockChannels = weakMapMemoize((block: SampleBlock): number[] =>
-  CHANNEL_NUMBERS.filter(number => block.some(sample => sample.channelsEnabled[number - 1])),
+  CHANNEL_NUMBERS.filter(number =>
+    block.some(sample => sample.channelValues[number - 1] !== 'disabled'),
+  ),
 );
 
 /** Returns the numbers of the channels that were enabled at any time in the window. */

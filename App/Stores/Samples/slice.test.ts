@@ -1,5 +1,5 @@
 import { DEFAULT_CONFIG } from '../../../dev/FakeTransport';
-import { createSample, enableChannels } from '../../../dev/testing/graphs/createSamples';
+import { createFrame, enableChannels } from '../../../dev/testing/graphs/createSamples';
 import { getSampleTemperature } from '../../Models/Samples/Sample';
 import {
   frameReceived,
@@ -11,7 +11,7 @@ import {
 import { samplesReducer } from './slice';
 
 const start = sessionStarted({ config: DEFAULT_CONFIG });
-const receiveFrame = elapsedMs => frameReceived(createSample(elapsedMs, 50));
+const receiveFrame = elapsedMs => frameReceived(createFrame(elapsedMs, 50));
 const onlyChannel7 = { tcType: 'K', channelsEnabled: enableChannels(7) };
 
 function listChannel7Values(...actions) {

@@ -1,5 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { createSample } from '../../Models/Samples/Sample';
 import {
   appendSample,
   EMPTY_SAMPLE_BUFFER,
@@ -24,7 +25,7 @@ const initialState: SamplesState = { buffer: EMPTY_SAMPLE_BUFFER, channelsEnable
 /** A plain reducer: the buffer is immutable already, and Immer would visit each of its blocks. */
 export function samplesReducer(state = initialState, action: UnknownAction): SamplesState {
   if (frameReceived.match(action)) {
-    const sample = { ...action.payload, channelsEnabled: state.channelsEnabled };
+    const sample = createSample(action.payload, state.channelsEnabled);
     return { ...state, buffer: appendSample(state.buffer, sample) };
   }
   if (sectionRead.match(action) && action.payload.section === 'thermocouples') {

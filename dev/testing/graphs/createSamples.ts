@@ -1,5 +1,10 @@
-import { CHANNEL_NUMBERS, FRAME_INTERVAL_MS, RELAY_IDS } from '../../../App/Models/LiveFrame';
-import type { Sample } from '../../../App/Models/Samples/Sample';
+import {
+  CHANNEL_NUMBERS,
+  FRAME_INTERVAL_MS,
+  RELAY_IDS,
+  type LiveFrame,
+} from '../../../App/Models/LiveFrame';
+import { createSample, type Sample } from '../../../App/Models/Samples/Sample';
 import {
   appendSample,
   EMPTY_SAMPLE_BUFFER,
@@ -15,29 +20,31 @@ export function enableChannels(...channelNumbers: number[]): boolean[] {
   return CHANNEL_NUMBERS.map(channelNumber => channelNumbers.includes(channelNumber));
 }
 
-/** Every channel reads `tempC`. Only channel 1 is enabled unless `overrides` says otherwise. */
-export function createSample(
-  elapsedMs: number,
-  tempC: number | null = 50,
-  overrides: Partial<Sample> = {},
-): Sample {
+/** Every channel reads `tempC`. */
+export function createFrame(elapsedMs: number, tempC: number | null = 50): LiveFrame {
   return {
     ts: FIRST_TS + elapsedMs,
     channels: CHANNEL_NUMBERS.map(index => ({ index, tempC, peakC: tempC, fault: 'none' })),
-    channelsEnabled: enableChannels(1),
     fanCurrentA: 4.8,
     heaterCurrentA: 0,
     boardTempC: 38.2,
-    relays: Object.fromEntries(RELAY_IDS.map(id => [id, id === 'fan1'])) as Sample['relays'],
+    relays: Object.fromEntries(RELAY_IDS.map(id => [id, id === 'fan1'])) as LiveFrame['relays'],
     fanFaults: [],
     alerts: [],
-    ...overrides,
   };
+}
+
+export function createTestSample(
+  elapsedMs: number,
+  tempC: number | null = 50,
+  enabledChannels = [1],
+): Sample {
+  return createSample(createFrame(elapsedMs, tempC), enableChannels(...enabledChannels));
 }
 
 export function createSteadySamples(durationMs: number, intervalMs = FRAME_INTERVAL_MS): Sample[] {
   return Array.from({ length: durationMs / intervalMs }, (_, index) =>
-    createSample(index * intervalMs),
+    createTestSample(index * intervalMs),
   );
 }
 
