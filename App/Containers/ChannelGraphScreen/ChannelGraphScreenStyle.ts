@@ -3,7 +3,7 @@ import { createThemedStyles, RADII, SPACING, TEXT_STYLES } from '../../Theme';
 export const useStyles = createThemedStyles(({ colors }) => ({
   summary: { gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  lineText: { flexShrink: 1 },
+  lineText: { flex: 1 },
   figure: {
     flexGrow: 1,
     marginLeft: -SPACING.xs,

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { HeaderButton } from '../../Components/HeaderButton';
@@ -11,6 +11,7 @@ import { selectGraphWindow } from '../../Stores/Graphs/selectors';
 import { useAppSelector, useAppStore } from '../../Stores/hooks';
 import { selectHasSampleHistory } from '../../Stores/Samples/selectors';
 import { toastRequested } from '../../Stores/Toast/slice';
+import { useExclusiveTask } from '../Records/useExclusiveTask';
 
 /** Below this window width the label would squeeze the header's title. */
 const MIN_LABEL_WINDOW_WIDTH = 360;
@@ -23,15 +24,14 @@ function ExportButton(): ReactElement {
   const hasSampleHistory = useAppSelector(selectHasSampleHistory);
   const isDemo = useAppSelector(selectIsDemo);
   const { width, fontScale } = useWindowDimensions();
-  const isExportingRef = useRef(false);
+  const { runTask } = useExclusiveTask();
 
   async function exportCsv(): Promise<void> {
     const state = store.getState();
     const sampleWindow = selectGraphWindow(state);
-    if (!sampleWindow || isExportingRef.current) {
+    if (!sampleWindow) {
       return;
     }
-    isExportingRef.current = true;
     try {
       const displayName = selectDisplayName(state);
       await fileSharer.shareTextFile({
@@ -47,8 +47,6 @@ function ExportButton(): ReactElement {
           message: 'Check that the phone has free storage, then try again.',
         }),
       );
-    } finally {
-      isExportingRef.current = false;
     }
   }
 
@@ -60,7 +58,7 @@ function ExportButton(): ReactElement {
         width / fontScale >= MIN_LABEL_WINDOW_WIDTH + (isDemo ? DEMO_RIBBON_WIDTH : 0)
       }
       disabled={!hasSampleHistory}
-      onPress={exportCsv}
+      onPress={() => runTask(exportCsv)}
     />
   );
 }
