@@ -75,11 +75,22 @@ describe('a scan', () => {
     const dispatch = jest.spyOn(app.store, 'dispatch');
 
     for (let packetIndex = 0; packetIndex < 100; packetIndex++) {
-      sendAdvertisement(`monitor ${packetIndex % 50}`, { rssi: -packetIndex });
+      sendAdvertisement(`monitor ${packetIndex}`, { rssi: -packetIndex });
       await advanceTime(10);
     }
 
     expect(dispatch).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not update the store for a new signal strength between the 2 s marks', async () => {
+    sendAdvertisement('A', { rssi: -70 });
+    await advanceTime(UPDATE_DELAY_MS);
+    const dispatch = jest.spyOn(app.store, 'dispatch');
+
+    sendAdvertisement('A', { rssi: -60 });
+    await advanceTime(1_499);
+
+    expect(dispatch).not.toHaveBeenCalled();
   });
 
   test('moves a row only at the next 2 s mark', async () => {

@@ -24,22 +24,33 @@ export class ScanResults {
     });
   }
 
-  /** Updates the listed monitors in their order, and appends new ones strongest first. */
+  /**
+   * Appends new monitors, strongest first. A listed monitor keeps its signal strength until the next
+   * sort: that value changes with every packet, and each change renders the whole list.
+   */
   updateDevices(): NearbyDevice[] {
-    const devices = Array.from(this.advertisements.values(), advertisement => ({
-      id: advertisement.deviceId,
-      name: advertisement.localName ?? advertisement.cachedName ?? UNNAMED_MONITOR,
-      rssi: advertisement.rssi,
-    }));
-    // A Map keeps the position of an existing key.
-    sortBySignal(devices).forEach(device => this.listedDevices.set(device.id, device));
+    for (const device of this.listLatestDevices()) {
+      const rssi = this.listedDevices.get(device.id)?.rssi ?? device.rssi;
+      // A Map keeps the position of an existing key.
+      this.listedDevices.set(device.id, { ...device, rssi });
+    }
     return Array.from(this.listedDevices.values());
   }
 
-  /** Lists all monitors strongest first. */
+  /** Lists all monitors strongest first, with their latest signal strengths. */
   sortDevices(): NearbyDevice[] {
-    const devices = sortBySignal(this.updateDevices());
+    const devices = this.listLatestDevices();
     this.listedDevices = new Map(devices.map(device => [device.id, device]));
     return devices;
+  }
+
+  private listLatestDevices(): NearbyDevice[] {
+    return sortBySignal(
+      Array.from(this.advertisements.values(), advertisement => ({
+        id: advertisement.deviceId,
+        name: advertisement.localName ?? advertisement.cachedName ?? UNNAMED_MONITOR,
+        rssi: advertisement.rssi,
+      })),
+    );
   }
 }
