@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, type ReactElement } from 'react';
 
 import { AppText } from '../Components/AppText';
-import { formatElapsedTime } from '../Helpers/formatTime';
+import { formatElapsedTime } from '../Helpers/timeText';
 import { useServices } from '../Services/ServicesContext';
 import { useFocusedSelector } from '../Stores/hooks';
 import { selectIsStale, selectLatestFrame } from '../Stores/Live/selectors';

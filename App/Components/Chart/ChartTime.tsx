@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import { createThemedStyles, RADII, SIZES, SPACING } from '../../Theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../../Components/Icon';
 import { ListRow } from '../../Components/ListRow';
 import { Notice } from '../../Components/Notice';
 import { TONES } from '../../Components/tones';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import { describeAlert, getAlertSeverity, type AlertEvent } from '../../Models/AlertEvent';
 import { getAlertHelp, LOCKOUT_INSTRUCTION } from '../../Models/alertHelp';
 import type { NamesConfig } from '../../Models/DeviceConfig';

@@ -8,7 +8,7 @@ import { ListRow } from '../../Components/ListRow';
 import { RowGroup } from '../../Components/RowGroup';
 import { SectionTitle } from '../../Components/SectionTitle';
 import { Touchable } from '../../Components/Touchable';
-import { formatClockTime, formatElapsedTime } from '../../Helpers/formatTime';
+import { formatClockTime, formatElapsedTime } from '../../Helpers/timeText';
 import { describeAlert, type AlertEvent } from '../../Models/AlertEvent';
 import type { AlertLog } from '../../Models/AlertLog';
 import type { NamesConfig } from '../../Models/DeviceConfig';

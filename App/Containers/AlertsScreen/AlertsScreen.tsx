@@ -4,7 +4,7 @@ import { EmptyState } from '../../Components/EmptyState';
 import { RowGroup } from '../../Components/RowGroup';
 import { ScreenContent } from '../../Components/ScreenContent';
 import { SectionTitle } from '../../Components/SectionTitle';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import { selectAlertLog } from '../../Stores/Alerts/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { useAppSelector } from '../../Stores/hooks';

@@ -5,7 +5,7 @@ import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
 import { ChannelBadge } from '../../Components/ChannelBadge';
 import { Grid } from '../../Components/Grid';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import {
   formatSeriesValue,
   getChannelSeries,

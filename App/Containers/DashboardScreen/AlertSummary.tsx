@@ -8,7 +8,7 @@ import { createNoticeStyle } from '../../Components/Notice';
 import { TONES, type Tone } from '../../Components/tones';
 import { Touchable } from '../../Components/Touchable';
 import { formatCount } from '../../Helpers/formatCount';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import { describeAlert, getAlertSeverity, type AlertEvent } from '../../Models/AlertEvent';
 import type { NamesConfig } from '../../Models/DeviceConfig';
 import { selectAlertLog } from '../../Stores/Alerts/selectors';

@@ -6,7 +6,7 @@ import { Icon } from '../../Components/Icon';
 import { createNoticeStyle } from '../../Components/Notice';
 import { Touchable } from '../../Components/Touchable';
 import { formatCount } from '../../Helpers/formatCount';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import type { DeviceConfig } from '../../Models/DeviceConfig';
 import { listLoadOptions, type LoadOption } from '../../Models/Records/LoadOption';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';

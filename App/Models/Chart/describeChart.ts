@@ -1,5 +1,5 @@
 import { formatCount } from '../../Helpers/formatCount';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import type { NamesConfig } from '../DeviceConfig';
 import { MINUTE_MS } from '../Samples/SampleBuffer';
 import type { SampleWindow } from '../Samples/SampleWindow';

@@ -1,4 +1,4 @@
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import type { DeviceConfig } from '../DeviceConfig';
 import { getChannelLabel, getRelayLabel } from '../names';
 import { formatTemperature, type TemperatureUnit } from '../temperature';

@@ -1,5 +1,5 @@
 import { formatCount } from '../../Helpers/formatCount';
-import { formatElapsedTime } from '../../Helpers/formatTime';
+import { formatElapsedTime } from '../../Helpers/timeText';
 import { describeAlert, getAlertSeverity, type AlertEvent } from '../AlertEvent';
 import type { Content, Markup } from './buildHtml';
 import type { ReportData } from './ReportData';

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { NO_VALUE } from '../../Helpers/formatDecimal';
-import { formatClockTime } from '../../Helpers/formatTime';
+import { formatClockTime } from '../../Helpers/timeText';
 import { formatTemperature, type TemperatureUnit } from '../temperature';
 import type { Toast } from '../Toast';
 import { buildHtml, type Content, type Markup } from './buildHtml';

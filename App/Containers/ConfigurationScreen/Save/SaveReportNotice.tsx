@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChangeList } from '../../../Components/Form/ChangeList';
 import { Notice } from '../../../Components/Notice';
 import type { Tone } from '../../../Components/tones';
-import { formatClockTime } from '../../../Helpers/formatTime';
+import { formatClockTime } from '../../../Helpers/timeText';
 import { diffSection } from '../../../Models/Config/diffConfig';
 import { SAVE_TITLES, type SaveReport } from '../../../Models/Config/SaveReport';
 import type { TransportErrorCode } from '../../../Models/Connection';

@@ -1,4 +1,4 @@
-import { formatElapsedTime } from './formatTime';
+import { formatElapsedTime } from './timeText';
 
 test.each([
   [-500, '0 s'],
