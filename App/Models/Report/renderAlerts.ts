@@ -5,7 +5,7 @@ import type { Content, Markup } from './buildHtml';
 import type { ReportData } from './ReportData';
 import {
   formatEventTime,
-  renderRow,
+  renderTableRow,
   renderSecondary,
   renderSection,
   renderStatus,
@@ -35,7 +35,7 @@ function renderAlertStatus(alert: AlertEvent, { createdAt, isFrameStale }: Repor
 
 function renderAlertRow(alert: AlertEvent, report: ReportData): Markup {
   const { source, type } = describeAlert(alert.cause, report.configs.current.names);
-  return renderRow([
+  return renderTableRow([
     formatEventTime(alert.firstSeen, report.createdAt),
     source,
     type,

@@ -13,7 +13,7 @@ import {
   formatEventTime,
   formatOptionalTemperature,
   renderCells,
-  renderRow,
+  renderTableRow,
   renderSecondary,
   renderSection,
   renderStatus,
@@ -103,7 +103,7 @@ function renderEntry(entry: ChangeLogEntry, { tempUnit, createdAt }: ReportData)
         ${renderStatus(tone, label)}${resultDetail !== null && buildHtml`<br />${renderSecondary(resultDetail)}`}
       </td>
     </tr>
-    ${otherRows.map(cells => renderRow(cells))}
+    ${otherRows.map(cells => renderTableRow(cells))}
   </tbody>`;
 }
 

@@ -15,7 +15,7 @@ import {
   formatTimestamp,
   renderColumns,
   renderFacts,
-  renderRow,
+  renderTableRow,
   renderSecondary,
   renderSection,
   renderStatus,
@@ -37,13 +37,13 @@ function renderChannelRow(
   const name = buildHtml`<span class="badge" style="background: ${badgeColor}">${index}</span
     >${names.channels[index - 1]}`;
   if (!thermocouples.channelsEnabled[index - 1]) {
-    return renderRow([name, 'Disabled', NO_VALUE], 'secondary');
+    return renderTableRow([name, 'Disabled', NO_VALUE], 'secondary');
   }
   const reading =
     fault === 'none'
       ? formatOptionalTemperature(tempC, tempUnit)
       : renderStatus('warning', CHANNEL_FAULT_LABELS[fault]);
-  return renderRow([name, reading, formatOptionalTemperature(peakC, tempUnit)]);
+  return renderTableRow([name, reading, formatOptionalTemperature(peakC, tempUnit)]);
 }
 
 function renderRelayState(relayId: RelayId, isOn: boolean): Content {
@@ -69,7 +69,7 @@ function renderFrame(frame: LiveFrame, report: ReportData): Markup[] {
       { title: 'State', widthPercent: 32 },
     ],
     RELAY_IDS.map(relayId =>
-      renderRow([
+      renderTableRow([
         getRelayLabel(report.configs.current.names, relayId),
         renderRelayState(relayId, frame.relays[relayId]),
       ]),

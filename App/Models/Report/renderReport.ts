@@ -7,7 +7,7 @@ import type { ReportData } from './ReportData';
 import {
   formatTimestamp,
   renderFacts,
-  renderRow,
+  renderTableRow,
   renderSecondary,
   renderSection,
   renderStatus,
@@ -80,7 +80,7 @@ function renderChecklist(form: ReportForm): Markup {
   ];
   const rows = CHECKLIST.map(({ id, label, criterion }) => {
     const result = form.checks[id];
-    return renderRow([
+    return renderTableRow([
       label,
       renderSecondary(criterion),
       renderStatus(CHECK_TONES[result], CHECK_RESULT_LABELS[result]),

@@ -7,7 +7,7 @@ import type { ReportData } from './ReportData';
 import {
   formatEventTime,
   renderColumns,
-  renderRow,
+  renderTableRow,
   renderSection,
   renderStatus,
   renderTable,
@@ -43,8 +43,8 @@ function renderSettingRow({
       buildHtml`<br />${renderStatus('warning', `Unconfirmed: may be ${unconfirmedText}`)}`,
   ];
   return isChanged
-    ? renderRow([`${DIFFERENCE_MARK} ${label}`, oldText, asLeft], 'changed')
-    : renderRow([label, oldText, asLeft]);
+    ? renderTableRow([`${DIFFERENCE_MARK} ${label}`, oldText, asLeft], 'changed')
+    : renderTableRow([label, oldText, asLeft]);
 }
 
 function renderSettingsTable(

@@ -41,7 +41,7 @@ export function renderCells(cells: Content[]): Markup[] {
   return cells.map(cell => buildHtml`<td>${cell}</td>`);
 }
 
-export function renderRow(cells: Content[], className = ''): Markup {
+export function renderTableRow(cells: Content[], className = ''): Markup {
   return buildHtml`<tr class="${className}">
     ${renderCells(cells)}
   </tr>`;
@@ -93,7 +93,7 @@ export function renderSection(
 /** Renders rows of labelled values in equal columns. A blank value shows a dash. */
 export function renderFacts(rows: { label: string; value: string }[][]): Markup {
   const tableRows = rows.map(facts =>
-    renderRow(
+    renderTableRow(
       facts.map(
         ({ label, value }) =>
           buildHtml`<small>${label}</small><bdi>${value.trim() || NO_VALUE}</bdi>`,
