@@ -8,8 +8,8 @@ const UPDATE_DELAY_MS = 500;
 let app;
 
 const getProgress = () => app.select(selectScanProgress);
-const getDevices = () => app.select(selectScannedDevices);
-const getIds = () => getDevices().map(({ id }) => id);
+const listScannedDevices = () => app.select(selectScannedDevices);
+const getIds = () => listScannedDevices().map(({ id }) => id);
 
 function beginScan() {
   app.scanner.scan();
@@ -121,7 +121,7 @@ describe('a scan', () => {
     packets.forEach(packet => sendAdvertisement('A', packet));
     await advanceTime(UPDATE_DELAY_MS);
 
-    expect(getDevices()).toMatchObject([{ name }]);
+    expect(listScannedDevices()).toMatchObject([{ name }]);
   });
 
   test('keeps the signal and the position of a monitor whose RSSI is unavailable once', async () => {
@@ -130,7 +130,7 @@ describe('a scan', () => {
     sendAdvertisement('distant', { rssi: null });
     await advanceTime(SCAN_DURATION_MS);
 
-    expect(getDevices()).toMatchObject([{ id: 'near' }, { id: 'distant', rssi: -95 }]);
+    expect(listScannedDevices()).toMatchObject([{ id: 'near' }, { id: 'distant', rssi: -95 }]);
   });
 });
 

@@ -22,7 +22,7 @@ export class SliceStorage {
   private isNewerVersion = false;
   /** A stored value that must be copied to a backup key before it is replaced. */
   private corruptText: string | null = null;
-  private lastWrite: Promise<void> = Promise.resolve();
+  private writeQueue: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly key: StoredDataKey,
@@ -49,9 +49,9 @@ export class SliceStorage {
   /** Writes are applied in the order of the calls. */
   writeSlice(slice: object): Promise<void> {
     if (!this.isNewerVersion) {
-      this.lastWrite = this.lastWrite.then(() => this.writeText(serializeSlice(slice)));
+      this.writeQueue = this.writeQueue.then(() => this.writeText(serializeSlice(slice)));
     }
-    return this.lastWrite;
+    return this.writeQueue;
   }
 
   private async readText(): Promise<string | null> {
