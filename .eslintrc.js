@@ -43,6 +43,13 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
   rules: {
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+      },
+    ],
     'import/no-restricted-paths': [
       'error',
       {

@@ -1,7 +1,7 @@
 // Renders the app icons and launch images of both platforms from App/Assets/Icon/icon.svg.
+import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { chromium } from '@playwright/test';
 import { runnerImport } from 'vite';
 
 const IOS_ASSETS = 'ios/Coilwatch/Images.xcassets';

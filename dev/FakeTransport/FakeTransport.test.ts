@@ -1,7 +1,7 @@
 // The behavior shared with BleTransport is in testing/ble/transportContract.test.ts.
-import { DEFAULT_CONFIG, FakeTransport, SimulatedMonitor } from '.';
 import { encodeSection } from '../../App/Protocol/configCodec';
 import { openLink, runUntilSettled, trackPromise } from '../testing/promiseHelpers';
+import { DEFAULT_CONFIG, FakeTransport, SimulatedMonitor } from '.';
 
 const NEW_MODBUS_BYTES = encodeSection('modbus', { ...DEFAULT_CONFIG.modbus, address: 9 });
 

@@ -1,9 +1,9 @@
 import sortedUniq from 'lodash/sortedUniq';
 import times from 'lodash/times';
 
-import { createDemoMonitor, createDemoServices, DEFAULT_CONFIG } from '.';
 import { decodeLiveFrame } from '../../App/Protocol/liveFrameCodec';
 import { openLink } from '../testing/promiseHelpers';
+import { createDemoMonitor, createDemoServices, DEFAULT_CONFIG } from '.';
 
 let monitor, demoTransport, demoControls;
 

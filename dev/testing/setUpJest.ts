@@ -1,5 +1,5 @@
-import { format } from 'node:util';
 import { configureGlobal } from 'fast-check';
+import { format } from 'node:util';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,5 +1,5 @@
-import { join } from 'node:path';
 import { expect, type CDPSession, type Page } from '@playwright/test';
+import { join } from 'node:path';
 
 import { TRANSITION_DURATION_MS } from '../../App/Theme/layout';
 import type { PreviewWindow } from '../../dev/preview/PreviewWindow';

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import times from 'lodash/times';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { MAX_ALERT_HISTORY_LENGTH } from '../../App/Models/AlertLog';
 import { DEFAULT_NAMES } from '../../App/Models/names';

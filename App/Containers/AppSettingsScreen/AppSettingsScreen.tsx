@@ -14,7 +14,7 @@ import type { StackScreenProps } from '../../Navigation/routes';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { tempUnitChanged } from '../../Stores/AppSettings/slice';
 import { useAppDispatch, useAppSelector } from '../../Stores/hooks';
-import { StorageNotice } from '../Storage/StorageNotice';
+import { StorageNotice } from '../Shared/StorageNotice';
 import { useStyles } from './AppSettingsScreenStyle';
 
 const UNIT_OPTIONS: Option<TemperatureUnit>[] = [

@@ -7,7 +7,7 @@ import type { StackScreenProps } from '../../Navigation/routes';
 import { GraphLayout } from '../Graphs/GraphLayout';
 import { NoSamples } from '../Graphs/NoSamples';
 import { useChartState } from '../Graphs/useChartState';
-import { useScreenWakeLock } from '../useScreenWakeLock';
+import { useScreenWakeLock } from '../Shared/useScreenWakeLock';
 import { ChannelSummary } from './ChannelSummary';
 
 export function ChannelGraphScreen({ route }: StackScreenProps<'ChannelGraph'>): ReactElement {

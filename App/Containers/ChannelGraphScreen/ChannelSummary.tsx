@@ -5,6 +5,7 @@ import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
 import { ChannelBadge } from '../../Components/ChannelBadge';
 import { Grid } from '../../Components/Grid';
+import { LEVEL_COLORS } from '../../Components/levelColors';
 import { formatClockTime } from '../../Helpers/timeText';
 import {
   formatSeriesValue,
@@ -18,7 +19,6 @@ import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { useAppSelector, useFocusedSelector } from '../../Stores/hooks';
 import { selectIsStale, selectLatestFrame } from '../../Stores/Live/selectors';
-import { LEVEL_COLORS } from '../DashboardScreen/levelColors';
 import { ChannelFigure } from './ChannelFigure';
 import { useStyles } from './ChannelGraphScreenStyle';
 import { ChannelStatus } from './ChannelStatus';

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { AppText } from '../../Components/AppText';
 import { ChannelBadge } from '../../Components/ChannelBadge';
 import { Icon } from '../../Components/Icon';
+import { LEVEL_COLORS } from '../../Components/levelColors';
 import { Reading } from '../../Components/Reading';
 import { Touchable } from '../../Components/Touchable';
 import { NO_VALUE } from '../../Helpers/formatDecimal';
@@ -19,7 +20,6 @@ import { useIsNarrow, useIsTablet } from '../../Theme';
 import { ChannelSparkline } from './ChannelSparkline';
 import { useStyles } from './DashboardScreenStyle';
 import { describeChannel } from './describeChannel';
-import { LEVEL_COLORS } from './levelColors';
 
 interface ChannelCardProps {
   channelNumber: number;

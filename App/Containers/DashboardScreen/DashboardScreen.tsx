@@ -8,7 +8,7 @@ import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { selectDeviceInfo } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
 import { useIsLandscape } from '../../Theme';
-import { useScreenWakeLock } from '../useScreenWakeLock';
+import { useScreenWakeLock } from '../Shared/useScreenWakeLock';
 import { AlertSummary } from './AlertSummary';
 import { AuxiliaryReadings } from './AuxiliaryReadings';
 import { ChannelCard } from './ChannelCard';

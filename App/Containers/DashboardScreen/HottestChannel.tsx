@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { AppText } from '../../Components/AppText';
 import { Card } from '../../Components/Card';
+import { LEVEL_COLORS } from '../../Components/levelColors';
 import { findHottestChannel, type ChannelTemperature } from '../../Models/LiveFrame';
 import { getChannelLabel } from '../../Models/names';
 import { describeThresholdMargin, getThresholdLevel } from '../../Models/thresholdLevel';
@@ -13,7 +14,6 @@ import { useAppSelector, useFocusedSelector } from '../../Stores/hooks';
 import { selectIsStale, selectLatestFrame } from '../../Stores/Live/selectors';
 import type { RootState } from '../../Stores/rootReducer';
 import { useStyles } from './DashboardScreenStyle';
-import { LEVEL_COLORS } from './levelColors';
 import { ThresholdGauge } from './ThresholdGauge';
 
 function selectHottestChannel(state: RootState): ChannelTemperature | null {

@@ -5,7 +5,7 @@ import { useServices } from '../../Services/ServicesContext';
 import { selectHasEndSessionWarning } from '../../Stores/ChangeLog/selectors';
 import { selectIsDemo } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { DisconnectSheet } from '../EndSession/DisconnectSheet';
+import { DisconnectSheet } from '../Shared/DisconnectSheet';
 
 export function DisconnectAction(): ReactElement {
   const { session } = useServices();

@@ -6,7 +6,7 @@ import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
 import { useServices } from '../../Services/ServicesContext';
 import { selectConnectionTarget, selectDisplayName } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { EndSessionWarning } from '../Records/EndSessionWarning';
+import { EndSessionWarning } from '../Shared/EndSessionWarning';
 
 export function ForgetAction(): ReactElement {
   const { session } = useServices();

@@ -13,7 +13,7 @@ import { useServices } from '../../Services/ServicesContext';
 import { selectConnectionTarget } from '../../Stores/Connection/selectors';
 import { useAppDispatch, useAppSelector } from '../../Stores/hooks';
 import { deviceRenamed } from '../../Stores/KnownDevices/slice';
-import { EndSessionWarning } from '../Records/EndSessionWarning';
+import { EndSessionWarning } from '../Shared/EndSessionWarning';
 
 interface DeviceSheetProps {
   device: KnownDevice;

@@ -11,7 +11,7 @@ import { selectGraphWindow } from '../../Stores/Graphs/selectors';
 import { useAppSelector, useAppStore } from '../../Stores/hooks';
 import { selectHasSampleHistory } from '../../Stores/Samples/selectors';
 import { toastRequested } from '../../Stores/Toast/slice';
-import { useExclusiveTask } from '../Records/useExclusiveTask';
+import { useExclusiveTask } from '../Shared/useExclusiveTask';
 
 /** Below this window width the label would squeeze the header's title. */
 const MIN_LABEL_WINDOW_WIDTH = 360;

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../Stores/hooks';
 import { GraphLayout } from '../Graphs/GraphLayout';
 import { NoSamples } from '../Graphs/NoSamples';
 import { useChartState, type ChartState } from '../Graphs/useChartState';
-import { useScreenWakeLock } from '../useScreenWakeLock';
+import { useScreenWakeLock } from '../Shared/useScreenWakeLock';
 import { SeriesLegend } from './SeriesLegend';
 
 function MultiSeriesGraph({ chartState }: { chartState: ChartState }): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../Services/ServicesContext';
+import { useExclusiveTask } from '../Shared/useExclusiveTask';
 import { pickSettingsFile, type PickedSettingsFile } from './pickSettingsFile';
 import { refreshConfig } from './refreshConfig';
 import { SettingsFileSheet } from './SettingsFileSheet';
 import { TaskRow } from './TaskRow';
-import { useExclusiveTask } from './useExclusiveTask';
 
 export function LoadSettingsRow(): ReactElement {
   const { session, documentPicker } = useServices();

@@ -16,10 +16,10 @@ import {
 } from '../../Stores/Connection/selectors';
 import { useAppSelector, useAppStore } from '../../Stores/hooks';
 import { toastRequested } from '../../Stores/Toast/slice';
+import { useExclusiveTask } from '../Shared/useExclusiveTask';
 import { ProblemList } from './ProblemList';
 import { refreshConfig } from './refreshConfig';
 import { TaskRow } from './TaskRow';
-import { useExclusiveTask } from './useExclusiveTask';
 
 /** Shares the monitor's settings as a file. It asks first if they are not current or not valid. */
 export function SaveSettingsRow(): ReactElement {

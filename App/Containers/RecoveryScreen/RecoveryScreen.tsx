@@ -10,7 +10,7 @@ import { ScreenFooter } from '../../Components/ScreenFooter';
 import { useServices } from '../../Services/ServicesContext';
 import { selectHasSession } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { EndSessionWarning } from '../Records/EndSessionWarning';
+import { EndSessionWarning } from '../Shared/EndSessionWarning';
 import { useStyles } from './RecoveryScreenStyle';
 
 interface RecoveryScreenProps {

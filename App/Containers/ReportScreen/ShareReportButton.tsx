@@ -13,7 +13,7 @@ import { selectReportData } from '../../Stores/Report/selectReportData';
 import { reportShared } from '../../Stores/Report/slice';
 import { toastRequested } from '../../Stores/Toast/slice';
 import { refreshConfig } from '../Records/refreshConfig';
-import { useExclusiveTask } from '../Records/useExclusiveTask';
+import { useExclusiveTask } from '../Shared/useExclusiveTask';
 
 export function ShareReportButton(): ReactElement {
   const store = useAppStore();

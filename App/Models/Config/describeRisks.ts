@@ -1,8 +1,8 @@
+import { formatList } from '../../Helpers/formatList';
 import { formatClockTime } from '../../Helpers/timeText';
 import type { DeviceConfig } from '../DeviceConfig';
 import { getChannelLabel, getRelayLabel } from '../names';
 import { formatTemperature, type TemperatureUnit } from '../temperature';
-import { formatList } from './formatList';
 import type { SaveConfirmation } from './SaveConfirmation';
 import {
   filterRelayRisks,

@@ -1,5 +1,5 @@
-import { formatSetting, toTenths, UNIT_SYMBOLS, type TemperatureUnit } from '../temperature';
 import type { ThresholdsConfig } from '../DeviceConfig';
+import { formatSetting, toTenths, UNIT_SYMBOLS, type TemperatureUnit } from '../temperature';
 import { THRESHOLDS, type ThresholdSettings } from './configSettings';
 import { getSettingValue } from './Setting';
 

@@ -1,3 +1,4 @@
+import { formatList } from '../../Helpers/formatList';
 import type { ConfigSection, DeviceConfig } from '../DeviceConfig';
 import { CHANNEL_COUNT, CHANNEL_NUMBERS } from '../LiveFrame';
 import { getRelayLabel } from '../names';
@@ -10,7 +11,6 @@ import {
   THRESHOLDS,
   type ThresholdSettings,
 } from './configSettings';
-import { formatList } from './formatList';
 import { getSettingValue, type NumberSetting, type Setting } from './Setting';
 
 /** A broken rule that relates several settings. */

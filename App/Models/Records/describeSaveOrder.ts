@@ -2,8 +2,8 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 
+import { formatList } from '../../Helpers/formatList';
 import { CHANNEL_SWITCHES } from '../Config/configSettings';
-import { formatList } from '../Config/formatList';
 import type { SettingErrors } from '../Config/Setting';
 import { validateSection } from '../Config/validateSection';
 import type { DeviceConfig } from '../DeviceConfig';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../Components/AppText';
 import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
 import { Notice } from '../../Components/Notice';
-import { formatList } from '../../Models/Config/formatList';
+import { formatList } from '../../Helpers/formatList';
 import { SECTION_TITLES, type ConfigSection } from '../../Models/DeviceConfig';
 import { useAppSelector } from '../../Stores/hooks';
 import { selectUnconfirmedSave } from '../../Stores/Saves/selectors';

@@ -1,4 +1,5 @@
 // The behavior shared with FakeTransport is in dev/testing/ble/transportContract.test.ts.
+import { DEFAULT_CONFIG } from '../../../dev/FakeTransport';
 import {
   blePlxModule,
   createNativeError,
@@ -6,7 +7,6 @@ import {
   setUpBluetooth,
 } from '../../../dev/testing/ble';
 
-import { DEFAULT_CONFIG } from '../../../dev/FakeTransport';
 import { openLink, runUntilSettled, trackPromise } from '../../../dev/testing/promiseHelpers';
 import { encodeSection } from '../../Protocol/configCodec';
 import { SECTION_UUIDS, SERVICE_UUID } from '../../Protocol/uuids';

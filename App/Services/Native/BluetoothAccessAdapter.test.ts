@@ -1,11 +1,10 @@
+import { Linking } from 'react-native';
 import {
   blePlxModule,
   permissionsModule,
   PLATFORMS,
   setUpBluetooth,
 } from '../../../dev/testing/ble';
-
-import { Linking } from 'react-native';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -1,6 +1,6 @@
-import { runInThisContext } from 'node:vm';
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
+import { runInThisContext } from 'node:vm';
 
 import { DEFAULT_CONFIG, SimulatedMonitor } from '../../../dev/FakeTransport';
 import { EVENTS, generateSequences } from '../../../dev/testing/session/randomSequences';

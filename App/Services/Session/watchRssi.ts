@@ -1,5 +1,5 @@
-import type { AppStore } from '../../Stores/createAppStore';
 import { rssiRead } from '../../Stores/Connection/slice';
+import type { AppStore } from '../../Stores/createAppStore';
 import type { MonitorLink } from './MonitorLink';
 
 export const RSSI_INTERVAL_MS = 10_000;

@@ -1,7 +1,6 @@
-import { setUpBluetooth, type BluetoothSetupOptions } from '.';
-
 import { createRuntime } from '../../../App/Services/createRuntime';
 import { createFakeServices } from '../../FakeServices';
+import { setUpBluetooth, type BluetoothSetupOptions } from '.';
 import type { ScriptedPhone } from './ScriptedPhone';
 
 /** The app's store and session with the real Bluetooth services. Other services are stand-ins. */

@@ -1,9 +1,8 @@
-import { PLATFORMS, tearDownBluetooth } from '.';
-
 import fc from 'fast-check';
 
 import { selectConnectionState, selectDeviceInfo } from '../../../App/Stores/Connection/selectors';
 import { advanceTime } from '../session/SessionFixture';
+import { PLATFORMS, tearDownBluetooth } from '.';
 import { launchRuntime } from './launchRuntime';
 
 const MONITORS = [

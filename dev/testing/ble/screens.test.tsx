@@ -1,10 +1,8 @@
 // The whole app on BleTransport and the real BLE library JavaScript.
-import { blePlxModule, PLATFORMS } from '.';
 
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { DEFAULT_CONFIG } from '../../FakeTransport';
 import {
   advanceTime,
   connectToMonitor,
@@ -16,6 +14,8 @@ import {
   scanAndConnect,
   setUpPhone,
 } from '..';
+import { DEFAULT_CONFIG } from '../../FakeTransport';
+import { blePlxModule, PLATFORMS } from '.';
 import { launchRuntime } from './launchRuntime';
 
 const MONITOR = { name: 'Substation 4', fixedTemperaturesC: { 2: 86.5 } };

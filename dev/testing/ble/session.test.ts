@@ -1,5 +1,4 @@
 // MonitorSession and the store on BleTransport, in failures reported against the BLE library.
-import { blePlxModule, PLATFORMS } from '.';
 
 import { SERVICE_UUID } from '../../../App/Protocol/uuids';
 import { selectConnectionState } from '../../../App/Stores/Connection/selectors';
@@ -9,6 +8,7 @@ import { selectCurrentToast } from '../../../App/Stores/Toast/selectors';
 import { DEFAULT_CONFIG } from '../../FakeTransport';
 import { runUntilSettled } from '../promiseHelpers';
 import { advanceTime, advanceWallClock } from '../session/SessionFixture';
+import { blePlxModule, PLATFORMS } from '.';
 import { launchRuntime } from './launchRuntime';
 
 const MINUTE_MS = 60_000;

@@ -1,5 +1,3 @@
-import { PLATFORMS, setUpBluetooth } from '.';
-
 import { CONFIG_SECTIONS } from '../../../App/Models/DeviceConfig';
 import { decodeSection, encodeSection } from '../../../App/Protocol/configCodec';
 import { decodeDeviceInfo } from '../../../App/Protocol/deviceInfoCodec';
@@ -8,6 +6,7 @@ import { TransportError } from '../../../App/Services/MonitorTransport';
 import { READ_TIMEOUT_MS, WRITE_TIMEOUT_MS } from '../../../App/Services/Native/BleOperationQueue';
 import { DEFAULT_CONFIG, FakeTransport, SimulatedMonitor } from '../../FakeTransport';
 import { openLink, runUntilSettled, trackPromise } from '../promiseHelpers';
+import { PLATFORMS, setUpBluetooth } from '.';
 
 const MONITOR_OPTIONS = [
   { id: 'first', serial: 'SIM8-1', rssi: -60, fixedTemperaturesC: { 1: 61.5 } },

@@ -1,6 +1,6 @@
+import set from 'lodash/set';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import set from 'lodash/set';
 
 export const VERSION_1_TEXT = readFileSync(
   join(__dirname, '../../../App/Models/Records/fixtures/settingsVersion1.json'),

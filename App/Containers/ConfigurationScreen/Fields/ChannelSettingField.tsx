@@ -10,9 +10,9 @@ import { RowGroup } from '../../../Components/RowGroup';
 import { Sheet } from '../../../Components/Sheet';
 import type { ChoiceSetting, ChoiceValue, SettingValue } from '../../../Models/Config/Setting';
 import { formatSettingValue } from '../../../Models/Config/settingText';
+import { getChannelLabel } from '../../../Models/names';
 import { selectDeviceConfig } from '../../../Stores/Config/selectors';
 import { useAppSelector } from '../../../Stores/hooks';
-import { getChannelLabel } from '../../../Models/names';
 import { ChannelStatus } from '../Live/ChannelStatus';
 import { useChoiceSetting } from './useSettingField';
 

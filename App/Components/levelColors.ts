@@ -1,5 +1,5 @@
-import type { ThresholdLevel } from '../../Models/thresholdLevel';
-import type { ColorName } from '../../Theme';
+import type { ThresholdLevel } from '../Models/thresholdLevel';
+import type { ColorName } from '../Theme';
 
 export const LEVEL_COLORS: Record<ThresholdLevel, ColorName> = {
   normal: 'text',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
 import { selectDisplayName } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { EndSessionWarning } from '../Records/EndSessionWarning';
+import { EndSessionWarning } from './EndSessionWarning';
 
 interface DisconnectSheetProps {
   isVisible: boolean;

@@ -1,4 +1,4 @@
-import { advanceTime, openTab, pressButton, renderApp, scanAndConnect } from '../../dev/testing';
+import { advanceTime, openTab, pressButton, renderApp, scanAndConnect } from '../../../dev/testing';
 
 async function renderDashboard() {
   const app = await renderApp();
