@@ -22,16 +22,20 @@ export function AppText({
   variant = 'body',
   weight,
   color = 'text',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const fontFamily = weight ? FONT_FAMILIES[weight] : TEXT_STYLES[variant].fontFamily;
+  const { fontFamily, fontSize, lineHeight } = TEXT_STYLES[variant];
+  const textStyle = {
+    color: colors[color],
+    fontFamily: weight ? FONT_FAMILIES[weight] : fontFamily,
+    fontSize,
+    // Android applies `maxFontSizeMultiplier` to the font size but not to a line height.
+    lineHeight: maxFontSizeMultiplier < MAX_FONT_SCALE ? undefined : lineHeight,
+  };
   return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color], fontFamily }, style]}
-      {...textProps}
-    />
+    <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={[textStyle, style]} {...textProps} />
   );
 }

@@ -38,7 +38,8 @@ export function DropdownToast({ toast, onDismiss }: DropdownToastProps): ReactEl
       springAnimationConfig={isMotionReduced ? INSTANT_SPRING : undefined}
       updateStatusBar={false}
       onDismissAutomatic={onDismiss}
-      onDismissPanResponder={onDismiss}
+      // The library's swipe handler would take over any tap in which the finger moves.
+      panResponderEnabled={false}
     >
       <View style={[styles.area, { marginTop: top, marginLeft: left, marginRight: right }]}>
         <Touchable aria-label={`Dismiss: ${text}`} style={styles.toast} onPress={onDismiss}>

@@ -1,10 +1,17 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles, RADII, SIZES, SPACING, TRANSITION_DURATION_MS } from '../Theme';
 import { AppText } from './AppText';
+import { useSheetQueue } from './SheetQueue';
 import { Touchable } from './Touchable';
 import { WindowInsetsContext } from './WindowInsetsContext';
 
@@ -17,11 +24,11 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Called for a tap outside the sheet and for Android's back button. */
   onClose: () => void;
-  /** Called after the closing animation. Navigate or open another modal only from here. */
+  /** Called after the closing animation. Navigate only from here. */
   onHidden?: () => void;
 }
 
-/** A modal bottom sheet over the dimmed screen. Only one can be open at a time. */
+/** A modal bottom sheet over the dimmed screen. It waits for any other open sheet to close. */
 export function Sheet({
   isVisible,
   title,
@@ -35,6 +42,23 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const insets = useContext(WindowInsetsContext);
   const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  // True until the closing animation has ended.
+  const [isPresented, setIsPresented] = useState(false);
+  const isAtQueueHead = useSheetQueue(isVisible || isPresented);
+
+  function handleHidden(): void {
+    setIsPresented(false);
+    onHidden?.();
+  }
+
+  /** A sheet's input is its last element, and the keyboard can leave little room above itself. */
+  function revealInput(): void {
+    if (Keyboard.isVisible()) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
   const safeAreaStyle = {
     width: Math.min(SIZES.maxContentWidth, width - insets.left - insets.right),
     marginTop: insets.top + SPACING.sm,
@@ -42,7 +66,7 @@ export function Sheet({
   };
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && isAtQueueHead}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
@@ -55,12 +79,18 @@ export function Sheet({
       backdropOpacity={0.55}
       customBackdrop={<Touchable aria-label="Close" style={styles.backdrop} onPress={onClose} />}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={() => setIsPresented(true)}
+      onModalHide={handleHidden}
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardAvoider}>
         <View style={[styles.sheet, safeAreaStyle]} onAccessibilityEscape={onClose}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollView}
+            onLayout={revealInput}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <View>
               <AppText role="heading" variant="display">
                 {title}

@@ -7,10 +7,6 @@ import { selectDeviceConfig } from '../Stores/Config/selectors';
 import { useAppSelector, useAppStore } from '../Stores/hooks';
 import { selectLinkStatus } from './linkStatus';
 
-function announceText(text: string): void {
-  AccessibilityInfo.announceForAccessibility(text);
-}
-
 /** Tells screen reader users about connection changes and new alerts, never about readings. */
 export function Announcer(): null {
   const store = useAppStore();
@@ -20,16 +16,17 @@ export function Announcer(): null {
 
   useEffect(() => {
     if (statusText) {
-      announceText(statusText);
+      AccessibilityInfo.announceForAccessibility(statusText);
     }
   }, [statusText]);
 
   useEffect(() => {
-    for (const alert of activeAlerts) {
-      if (!announcedAlerts.current.includes(alert)) {
-        const { names } = selectDeviceConfig(store.getState());
-        announceText(`Alert: ${describeAlert(alert.cause, names).summary}`);
-      }
+    const newAlerts = activeAlerts.filter(alert => !announcedAlerts.current.includes(alert));
+    if (newAlerts.length > 0) {
+      const { names } = selectDeviceConfig(store.getState());
+      const summaries = newAlerts.map(({ cause }) => describeAlert(cause, names).summary);
+      // One announcement, because on iOS each interrupts the previous one.
+      AccessibilityInfo.announceForAccessibility(`Alert: ${summaries.join('. ')}`);
     }
     announcedAlerts.current = activeAlerts;
   }, [activeAlerts, store]);

@@ -31,13 +31,10 @@ export function LinkFailure({ failure, canReconnect }: LinkFailureProps): ReactE
           <Button
             label="Open settings"
             variant="secondary"
-            style={styles.action}
             onPress={() => bluetooth.openSystemSettings(settingsPage)}
           />
         )}
-        {canReconnect && (
-          <Button label="Reconnect" style={styles.action} onPress={() => session.reconnect()} />
-        )}
+        {canReconnect && <Button label="Reconnect" onPress={() => session.reconnect()} />}
       </View>
     </View>
   );
@@ -45,14 +42,11 @@ export function LinkFailure({ failure, canReconnect }: LinkFailureProps): ReactE
 
 const styles = StyleSheet.create({
   failure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  // The large factor leaves the buttons their natural width while they share the line.
-  texts: { flexGrow: 100, flexBasis: 200 },
+  texts: { flexGrow: 1, flexBasis: 200 },
   actions: {
-    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,
     maxWidth: '100%',
   },
-  action: { flexGrow: 1 },
 });

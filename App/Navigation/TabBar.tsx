@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../Components/AppText';
 import { Icon, type IconName } from '../Components/Icon';
@@ -8,6 +8,9 @@ import { Touchable } from '../Components/Touchable';
 import { useIsKeyboardVisible } from '../Components/useIsKeyboardVisible';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, SPACING, useIsLandscape } from '../Theme';
 import type { MonitorTabParams } from './routes';
+
+// VoiceOver has no trait for `tab`.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: Record<keyof MonitorTabParams, { label: string; icon: IconName }> = {
   Dashboard: { label: 'Dashboard', icon: 'view-dashboard-outline' },
@@ -43,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../Theme';
 import { AppText } from '../AppText';
@@ -12,9 +12,16 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactElement | null {
+  // `aria-live` has no effect on iOS.
+  useEffect(() => {
+    if (error !== undefined) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   if (error !== undefined) {
     return (
-      <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <View accessible role="alert" style={styles.error}>
         <Icon name="alert-circle" size={16} color="critical" />
         <AppText variant="small" weight="medium" color="critical" style={styles.errorText}>
           {error}

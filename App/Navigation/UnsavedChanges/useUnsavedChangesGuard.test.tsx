@@ -18,7 +18,7 @@ import { draftLoaded } from '../../Stores/Drafts/actions';
 
 const queryPrompt = () => screen.queryByText('Discard unsaved changes?');
 const queryDeviceList = () => screen.queryByRole('button', { name: 'Demo' });
-const querySelectedTab = name => screen.queryByRole('tab', { name, selected: true });
+const querySelectedTab = name => screen.queryByRole('button', { name, selected: true });
 
 /** iOS cancels the swipe of a screen that has `preventNativeDismiss`, and then reports it. */
 function swipeBack() {
