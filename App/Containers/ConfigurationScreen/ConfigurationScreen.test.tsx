@@ -202,3 +202,25 @@ describe('in °F', () => {
     });
   });
 });
+
+test('text that restated a value does not undo a later change by another client', async () => {
+  const { monitor } = await openSection('Thresholds');
+  await enterText('Alarm', '95.0');
+  await openTab('Dashboard');
+  monitor.setSection('thresholds', { ...DEFAULT_CONFIG.thresholds, alarmC: 100 });
+  await runAction(() => monitor.dropLink());
+  await advanceTime(5_000);
+
+  await openTab('Configuration');
+
+  expect(screen.getByLabelText('Alarm')).toHaveDisplayValue('100');
+});
+
+test('a remount with unsaved changes returns to Configuration', async () => {
+  const { remount } = await openSection('Thresholds');
+  await enterText('Alarm', '90');
+
+  await remount();
+
+  expect(queryUnsavedHeader('Thresholds')).toBeOnTheScreen();
+});

@@ -11,8 +11,10 @@ import { ThresholdsForm } from './Forms/ThresholdsForm';
 import { LinkNotice } from './LinkNotice';
 import { SaveConfirmationSheet } from './Save/SaveConfirmationSheet';
 import { SectionCard } from './SectionCard';
+import { useCleanDraftDisposal } from './useCleanDraftDisposal';
 
 export function ConfigurationScreen(): ReactElement {
+  useCleanDraftDisposal();
   return (
     <>
       <FormScrollView>

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_CONFIG } from '../../../dev/FakeTransport';
-import { openTab, pressButton, pressElement, runAction } from '../../../dev/testing';
+import { advanceTime, openTab, pressButton, pressElement, runAction } from '../../../dev/testing';
 import {
   chooseSettingsFile,
   getCheckbox,
   renderConnectedApp,
   saveSection,
+  saveTripUnconfirmed,
   toggleCheckbox,
 } from '../../../dev/testing/records/recordActions';
 import { editSettingsFile, VERSION_1_TEXT } from '../../../dev/testing/records/settingsFileSamples';
@@ -207,5 +208,42 @@ describe('a bad file', () => {
     await chooseSettingsFile(app, VERSION_1_TEXT);
 
     expect(screen.getByText('The file could not be read')).toBeOnTheScreen();
+  });
+});
+
+describe('while a save is unconfirmed', () => {
+  beforeEach(() => saveTripUnconfirmed(app.monitor, '105'));
+
+  it('does not load a file', async () => {
+    await chooseSettingsFile(app, VERSION_1_TEXT);
+
+    expect(screen.getByRole('button', { name: 'Load into forms' })).toBeDisabled();
+  });
+
+  it('does not claim that a file equals the monitor', async () => {
+    const file = { ...JSON.parse(VERSION_1_TEXT), settings: DEFAULT_CONFIG };
+    await chooseSettingsFile(app, JSON.stringify(file));
+
+    expect(screen.getByText('Reconnect first')).toBeOnTheScreen();
+    expect(screen.queryByText('No differences')).toBeNull();
+  });
+});
+
+describe('a preview that is ready while another sheet is open', () => {
+  beforeEach(async () => {
+    app.monitor.failOperation({ operation: 'readConfig', errorCode: 'timeout' });
+    await chooseSettingsFile(app, VERSION_1_TEXT);
+    await pressButton('Forget');
+    await advanceTime(11_000);
+  });
+
+  it('waits', () => {
+    expect(screen.queryByText('Load these settings?')).toBeNull();
+  });
+
+  it('opens when that sheet has closed', async () => {
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Load these settings?')).toBeOnTheScreen();
   });
 });

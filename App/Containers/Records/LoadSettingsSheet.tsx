@@ -14,7 +14,7 @@ import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { draftLoaded } from '../../Stores/Drafts/actions';
 import { selectDirtySections } from '../../Stores/Drafts/selectors';
 import { useAppDispatch, useAppSelector } from '../../Stores/hooks';
-import { selectSavingSection } from '../../Stores/Saves/selectors';
+import { selectSavingSection, selectUnconfirmedSave } from '../../Stores/Saves/selectors';
 import { toastRequested } from '../../Stores/Toast/slice';
 import { LoadOptionItem } from './LoadOptionItem';
 
@@ -40,6 +40,8 @@ export function LoadSettingsSheet({
   const current = useAppSelector(selectDeviceConfig);
   const dirtySections = useAppSelector(selectDirtySections, shallowEqual);
   const isSaving = useAppSelector(selectSavingSection) !== null;
+  // A draft holds only differences from `current`, which an unconfirmed save may have outdated.
+  const isSaveUnconfirmed = useAppSelector(selectUnconfirmedSave) !== null;
   const [choicesByTitle, setChoicesByTitle] = useState<Record<string, boolean>>({});
 
   useEffect(() => {
@@ -74,9 +76,16 @@ export function LoadSettingsSheet({
     <ConfirmationSheet
       {...sheetProps}
       confirmLabel="Load into forms"
-      isConfirmDisabled={chosenSections.length === 0 || isSaving}
+      isConfirmDisabled={chosenSections.length === 0 || isSaving || isSaveUnconfirmed}
       onConfirm={loadForms}
     >
+      {isSaveUnconfirmed && (
+        <Notice
+          tone="warning"
+          title="Reconnect first"
+          message="The last save is unconfirmed, so the monitor’s current settings are not known."
+        />
+      )}
       <AppText>
         {formatCount(chosenSections.length, 'section')} chosen. The monitor does not change until
         you save.

@@ -82,3 +82,15 @@ describe('after the trip point is lowered', () => {
     expect(getCheckbox('Thresholds')).not.toBeChecked();
   });
 });
+
+it('restores a section other than Thresholds only if the user chooses it', async () => {
+  await saveTrip('105');
+  await pressButton(/^Modbus,/);
+  await enterText('Modbus address', '17');
+  await saveSection('Modbus');
+
+  await pressButton(/^Restore/);
+
+  expect(getCheckbox('Thresholds')).toBeChecked();
+  expect(getCheckbox('Modbus')).not.toBeChecked();
+});

@@ -8,7 +8,7 @@ import { Touchable } from '../../Components/Touchable';
 import { formatCount } from '../../Helpers/formatCount';
 import { formatClockTime } from '../../Helpers/timeText';
 import type { DeviceConfig } from '../../Models/DeviceConfig';
-import { listLoadOptions, type LoadOption } from '../../Models/Records/LoadOption';
+import { listRestoreOptions, type LoadOption } from '../../Models/Records/LoadOption';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectConfigHistory, selectSessionStartTime } from '../../Stores/ChangeLog/selectors';
 import { useAppSelector } from '../../Stores/hooks';
@@ -84,7 +84,7 @@ export function RestoreNotice(): ReactElement {
   const unit = useAppSelector(selectTempUnit);
   const { asFound, current, unconfirmedSave } = useAppSelector(selectConfigHistory);
   const foundTime = formatClockTime(useAppSelector(selectSessionStartTime));
-  const options = listLoadOptions(current, asFound, unit);
+  const options = listRestoreOptions(current, asFound, unit);
 
   if (options.length > 0) {
     return <RestoreButton asFound={asFound} foundTime={foundTime} options={options} />;

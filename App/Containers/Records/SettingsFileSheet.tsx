@@ -12,6 +12,7 @@ import type { SettingsFile } from '../../Models/Records/SettingsFile';
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectDeviceConfig } from '../../Stores/Config/selectors';
 import { useAppSelector } from '../../Stores/hooks';
+import { selectUnconfirmedSave } from '../../Stores/Saves/selectors';
 import { FileErrorNotice } from './FileErrorNotice';
 import { LoadSettingsSheet } from './LoadSettingsSheet';
 import type { PickedSettingsFile } from './pickSettingsFile';
@@ -34,6 +35,7 @@ export function SettingsFileSheet({ picked, ...sheetProps }: SettingsFileSheetPr
   const navigation = useNavigation();
   const current = useAppSelector(selectDeviceConfig);
   const unit = useAppSelector(selectTempUnit);
+  const unconfirmedSave = useAppSelector(selectUnconfirmedSave);
   const okButton = <Button label="OK" onPress={sheetProps.onClose} />;
 
   if ('error' in picked) {
@@ -51,7 +53,7 @@ export function SettingsFileSheet({ picked, ...sheetProps }: SettingsFileSheetPr
 
   const { file } = picked;
   const options = separateModbusAddress(listLoadOptions(current, file.settings, unit));
-  if (options.length === 0) {
+  if (options.length === 0 && !unconfirmedSave) {
     return (
       <Sheet
         {...sheetProps}

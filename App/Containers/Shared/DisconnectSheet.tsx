@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '../../Components/ConfirmationSheet';
-import { selectDisplayName } from '../../Stores/Connection/selectors';
+import { selectDisplayName, selectIsDemo } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
 import { EndSessionWarning } from './EndSessionWarning';
 
@@ -14,13 +14,14 @@ interface DisconnectSheetProps {
 /** Shows what would be left unfinished if the session ended now. */
 export function DisconnectSheet(sheetProps: DisconnectSheetProps): ReactElement {
   const displayName = useAppSelector(selectDisplayName);
+  const isDemo = useAppSelector(selectIsDemo);
   return (
     <ConfirmationSheet
       {...sheetProps}
-      title="Disconnect?"
+      title={isDemo ? 'Exit Demo?' : 'Disconnect?'}
       subtitle={displayName}
       cancelLabel="Stay"
-      confirmLabel="Disconnect anyway"
+      confirmLabel={isDemo ? 'Exit anyway' : 'Disconnect anyway'}
       confirmVariant="destructive"
     >
       <EndSessionWarning />

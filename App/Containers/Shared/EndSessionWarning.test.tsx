@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton } from '../../../dev/testing';
+import { enterText, openTab, pressButton, runAction } from '../../../dev/testing';
 import {
   openReport,
   openThresholds,
@@ -75,4 +75,19 @@ describe('after the user has written in the report', () => {
 
     expect(monitor.counters.activeLinkCount).toBe(0);
   });
+});
+
+it('Disconnect reports an unconfirmed save of another section first', async () => {
+  monitor.failOperation({ operation: 'writeBlock', errorCode: 'disconnected', isApplied: true });
+  await openTab('Configuration');
+  await pressButton(/^Modbus,/);
+  await enterText('Modbus address', '17');
+  await pressButton('Save Modbus');
+  await runAction(() => monitor.powerOff());
+  await openTab('Device Info');
+  await pressButton('Discard');
+
+  await pressButton('Disconnect');
+
+  expect(screen.getByText('Modbus may have changed')).toBeOnTheScreen();
 });

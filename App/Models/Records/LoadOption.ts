@@ -36,6 +36,22 @@ export function listLoadOptions(
   })).filter(({ changes }) => changes.length > 0);
 }
 
+/**
+ * Returns the options that lead back to `asFound`. A test changes the thresholds; a change to any
+ * other section is usually commissioning, so restoring it is off by default.
+ */
+export function listRestoreOptions(
+  current: DeviceConfig,
+  asFound: DeviceConfig,
+  unit: TemperatureUnit,
+): LoadOption[] {
+  return listLoadOptions(current, asFound, unit).map(option =>
+    option.section === 'thresholds'
+      ? option
+      : { ...option, optInReason: 'Your changes stay unless you choose this.' },
+  );
+}
+
 /** Moves a differing Modbus address into an option of its own, which is off by default. */
 export function separateModbusAddress(options: LoadOption[]): LoadOption[] {
   return options.flatMap(option => {

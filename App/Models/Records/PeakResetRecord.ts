@@ -3,7 +3,7 @@ export type PeakResetResult = 'confirmed' | 'unconfirmed' | 'rejected' | 'notSen
 
 /** Peaks are listed by channel. `newPeaksC` is null unless `result` is `confirmed`. */
 export interface PeakResetRecord {
-  result: PeakResetResult;
+  result: Exclude<PeakResetResult, 'notSent'>;
   oldPeaksC: (number | null)[];
   newPeaksC: (number | null)[] | null;
   /** Session time. */

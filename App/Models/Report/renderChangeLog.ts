@@ -36,7 +36,6 @@ const RESULTS: Record<ChangeLogEntry['result'], { tone: ReportTone; label: strin
   mismatch: { tone: 'critical', label: 'Not accepted' },
   rejected: { tone: 'critical', label: 'Refused' },
   notApplied: { tone: 'critical', label: 'Not applied' },
-  notSent: { tone: 'critical', label: 'Not sent' },
   unconfirmed: { tone: 'warning', label: 'Unconfirmed' },
 };
 

@@ -91,7 +91,7 @@ export class ConfigSaver {
     const request = { id: ++this.saveCount, section, linkId, draft, accepted };
     this.store.dispatch(saveStarted({ id: request.id, section }));
     try {
-      const failure = await this.readGrounds(request);
+      const failure = await this.refreshSaveInputs(request);
       if (failure) {
         return this.reportNotSent(section, failure);
       }
@@ -107,7 +107,7 @@ export class ConfigSaver {
   }
 
   /** Brings everything that `checkRequest` reads up to date. Returns null on success. */
-  private async readGrounds({ section, linkId }: SaveRequest): Promise<NotSentCause | null> {
+  private async refreshSaveInputs({ section, linkId }: SaveRequest): Promise<NotSentCause | null> {
     let failure: NotSentCause | null = null;
     try {
       await (RELAY_SECTIONS.includes(section)
@@ -152,8 +152,10 @@ export class ConfigSaver {
     const frame = this.frames.getFrame();
     const risks = findSaveRisks(section, savedConfig, requestedConfig, frame);
     if (!areRisksAccepted(risks, accepted?.risks ?? [])) {
-      const grounds = { linkId, savedConfig, requestedConfig, risks, frame };
-      this.store.dispatch(confirmationRequested({ section, ...grounds, isRepeated: !!accepted }));
+      const assessment = { linkId, savedConfig, requestedConfig, risks, frame };
+      this.store.dispatch(
+        confirmationRequested({ section, ...assessment, isRepeated: !!accepted }),
+      );
       return null;
     }
     return requestedConfig[section];

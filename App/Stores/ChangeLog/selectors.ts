@@ -36,9 +36,8 @@ export const selectChangedThresholds: (state: RootState) => AsFoundComparison[] 
     ),
 );
 
-export const selectHasChangedThresholds = (state: RootState): boolean =>
-  selectChangedThresholds(state).length > 0;
-
 /** True if the user must see `EndSessionWarning` before the session ends. */
 export const selectHasEndSessionWarning = (state: RootState): boolean =>
-  selectHasChangedThresholds(state) || selectHasUnsharedReport(state);
+  selectChangedThresholds(state).length > 0 ||
+  selectUnconfirmedSave(state) !== null ||
+  selectHasUnsharedReport(state);

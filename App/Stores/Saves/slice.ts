@@ -62,6 +62,9 @@ const slice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(draftsDiscarded, (state, { payload: sections }) => {
+        if (state.confirmation && sections.includes(state.confirmation.section)) {
+          state.confirmation = null;
+        }
         // Discarding a draft does not undo a write that may have been applied.
         for (const section of sections.filter(item => item !== state.unconfirmed?.section)) {
           delete state.reports[section];

@@ -13,7 +13,7 @@ import { formatSettingValue } from '../../../Models/Config/settingText';
 import { getChannelLabel } from '../../../Models/names';
 import { selectDeviceConfig } from '../../../Stores/Config/selectors';
 import { useAppSelector } from '../../../Stores/hooks';
-import { ChannelStatus } from '../Live/ChannelStatus';
+import { LiveChannelText } from '../Live/LiveChannelText';
 import { useChoiceSetting } from './useSettingField';
 
 interface ChannelSettingFieldProps {
@@ -61,7 +61,9 @@ export function ChannelSettingField({ setting, label }: ChannelSettingFieldProps
         role="radio"
         label={getOptionName(option)}
         accessibilityLabel={isChannel ? getChannelLabel(names, option) : undefined}
-        detail={isChannel ? <ChannelStatus channelNumber={option} /> : 'Among the enabled channels'}
+        detail={
+          isChannel ? <LiveChannelText channelNumber={option} /> : 'Among the enabled channels'
+        }
         leading={renderOptionIcon(option, isDisabled)}
         isChecked={option === value}
         disabled={isDisabled || isLocked}

@@ -9,7 +9,7 @@ import { getChannelLabel } from '../../../Models/names';
 import { selectDeviceConfig } from '../../../Stores/Config/selectors';
 import { useAppSelector } from '../../../Stores/hooks';
 import { SPACING } from '../../../Theme';
-import { ChannelStatus } from '../Live/ChannelStatus';
+import { LiveChannelText } from '../Live/LiveChannelText';
 import { useChoiceSetting } from './useSettingField';
 
 export function ChannelSwitch({ channelNumber }: { channelNumber: number }): ReactElement {
@@ -25,7 +25,7 @@ export function ChannelSwitch({ channelNumber }: { channelNumber: number }): Rea
         label={names.channels[channelNumber - 1]}
         accessibilityLabel={`Enable ${getChannelLabel(names, channelNumber)}`}
         leading={<ChannelBadge channelNumber={channelNumber} isMuted={!isEnabled} />}
-        detail={<ChannelStatus channelNumber={channelNumber} isToggled={value !== savedValue} />}
+        detail={<LiveChannelText channelNumber={channelNumber} isToggled={value !== savedValue} />}
         isChecked={isEnabled}
         disabled={isLocked}
         onChange={setValue}

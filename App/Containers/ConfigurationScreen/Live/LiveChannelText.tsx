@@ -8,7 +8,7 @@ import { selectDeviceConfig } from '../../../Stores/Config/selectors';
 import { useAppSelector, useFocusedSelector } from '../../../Stores/hooks';
 import { selectIsStale, selectLatestFrame } from '../../../Stores/Live/selectors';
 
-function describeReading(
+function describeLiveReading(
   reading: ChannelReading | undefined,
   isStale: boolean,
   unit: TemperatureUnit,
@@ -22,17 +22,17 @@ function describeReading(
   return !reading || reading.tempC === null ? 'No reading' : formatTemperature(reading.tempC, unit);
 }
 
-interface ChannelStatusProps {
+interface LiveChannelTextProps {
   channelNumber: number;
   /** True when the draft enables or disables the channel. */
   isToggled?: boolean;
 }
 
 /** A channel's live reading or fault, as the monitor has it now. */
-export function ChannelStatus({
+export function LiveChannelText({
   channelNumber,
   isToggled = false,
-}: ChannelStatusProps): ReactElement {
+}: LiveChannelTextProps): ReactElement {
   const unit = useAppSelector(selectTempUnit);
   const isStale = useAppSelector(selectIsStale);
   const isEnabled = useAppSelector(
@@ -42,7 +42,7 @@ export function ChannelStatus({
     isEnabled ? selectLatestFrame(state)?.channels[channelNumber - 1] : undefined,
   );
   const hasFault = !isStale && reading !== undefined && reading.fault !== 'none';
-  const status = isEnabled ? describeReading(reading, isStale, unit) : 'Disabled';
+  const status = isEnabled ? describeLiveReading(reading, isStale, unit) : 'Disabled';
   return (
     <AppText variant="small" color={hasFault ? 'warning' : 'textSecondary'}>
       {isToggled ? `${status} · ${isEnabled ? 'off' : 'on'} after saving` : status}
