@@ -16,6 +16,7 @@ interface AppTextProps extends TextProps {
   /** Overrides the weight of `variant`. */
   weight?: FontWeight;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({

@@ -24,6 +24,8 @@ export interface AlertEvent {
   clearedAt: number | null;
   /** True if the alert ended because its channel was disabled, not because the fault did. */
   wasChannelDisabled: boolean;
+  /** True if the alert ended while no frames arrived, so `clearedAt` is only an upper bound. */
+  wasClearedInOutage: boolean;
 }
 
 export interface AlertDescription {

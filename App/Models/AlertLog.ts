@@ -38,6 +38,7 @@ export function updateAlertLog(
   log: AlertLog,
   frame: LiveFrame,
   channelsEnabled: boolean[],
+  isAfterOutage = false,
 ): AlertLog {
   let { raisedCount } = log;
   const active = listAlertCauses(frame, channelsEnabled).map(
@@ -48,6 +49,7 @@ export function updateAlertLog(
         firstSeen: frame.ts,
         clearedAt: null,
         wasChannelDisabled: false,
+        wasClearedInOutage: false,
       },
   );
 
@@ -57,7 +59,8 @@ export function updateAlertLog(
     if (!wasChannelDisabled && isChannelUnreported(alert.cause, frame)) {
       active.push(alert);
     } else {
-      cleared.push({ ...alert, clearedAt: frame.ts, wasChannelDisabled });
+      const wasClearedInOutage = isAfterOutage && !wasChannelDisabled;
+      cleared.push({ ...alert, clearedAt: frame.ts, wasChannelDisabled, wasClearedInOutage });
     }
   }
 

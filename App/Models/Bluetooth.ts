@@ -1,5 +1,8 @@
 export const SCAN_DURATION_MS = 10_000;
 
+/** Android allows five scan starts in this time. */
+export const SCAN_THROTTLE_WINDOW_MS = 30_000;
+
 export type BluetoothStatus =
   /** Not reported yet, or in a transition. Never shown as "off". */
   | 'unknown'

@@ -75,7 +75,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, FailureMessage> = {
   },
   backgroundTimeout: {
     title: 'Disconnected in the background',
-    message: 'After 5 minutes in the background, Coilwatch frees the monitor for other phones.',
+    message: 'Coilwatch ends the connection after 5 minutes in the background.',
   },
   notificationsFailed: BLUETOOTH_ERROR,
   writeRejected: BLUETOOTH_ERROR,
@@ -93,3 +93,16 @@ export const BLUETOOTH_STATUS_MESSAGES: Partial<Record<BluetoothStatus, FailureM
     settingsPage: 'app',
   },
 };
+
+const ACCESS_RESTORED: FailureMessage = {
+  title: 'Bluetooth is available again',
+  message: 'You can connect to the monitor now.',
+};
+
+/** Explains a stopped connection. The phone's current Bluetooth status outranks `reason`. */
+export function getFailureMessage(reason: FailureReason, status: BluetoothStatus): FailureMessage {
+  if (status === 'ready' && (reason === 'bluetoothOff' || reason === 'permissionDenied')) {
+    return ACCESS_RESTORED;
+  }
+  return BLUETOOTH_STATUS_MESSAGES[status] ?? FAILURE_MESSAGES[reason];
+}

@@ -21,8 +21,8 @@ export function describeThresholdMargin(
 ): string {
   const isTripReached = getThresholdLevel(tempC, thresholds) === 'trip';
   const thresholdName = isTripReached ? 'trip' : 'alarm';
-  const setPointC = isTripReached ? thresholds.tripC : thresholds.alarmC;
-  const marginTenths = toTenths(tempC) - toTenths(setPointC);
+  const setpointC = isTripReached ? thresholds.tripC : thresholds.alarmC;
+  const marginTenths = toTenths(tempC) - toTenths(setpointC);
   if (marginTenths === 0) {
     return `At ${thresholdName}`;
   }

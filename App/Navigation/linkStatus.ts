@@ -4,7 +4,7 @@ import type { IconName } from '../Components/Icon';
 import { MAX_RECONNECT_ATTEMPTS } from '../Models/Connection';
 import {
   BLUETOOTH_STATUS_MESSAGES,
-  FAILURE_MESSAGES,
+  getFailureMessage,
   type FailureMessage,
 } from '../Models/failureMessages';
 import { selectBluetoothStatus } from '../Stores/Bluetooth/selectors';
@@ -53,8 +53,9 @@ const TIMED_OUT: Omit<LinkStatus, 'label'> = {
 /** Null outside a session. */
 export const selectLinkStatus = createSelector(
   [selectConnectionState, selectIsDemo, selectHasDataTimedOut, selectBluetoothStatus],
-  (connection, isDemo, hasDataTimedOut, bluetoothStatus): LinkStatus | null => {
-    const bluetoothFailure = isDemo ? undefined : BLUETOOTH_STATUS_MESSAGES[bluetoothStatus];
+  (connection, isDemo, hasDataTimedOut, phoneStatus): LinkStatus | null => {
+    // Demo does not use the phone's Bluetooth.
+    const bluetoothStatus = isDemo ? 'ready' : phoneStatus;
     switch (connection.status) {
       case 'connected': {
         const status = isDemo ? DEMO : CONNECTED;
@@ -67,11 +68,11 @@ export const selectLinkStatus = createSelector(
           label,
           icon: 'bluetooth-audio',
           announcement: label,
-          failure: bluetoothFailure,
+          failure: BLUETOOTH_STATUS_MESSAGES[bluetoothStatus],
         };
       }
       case 'disconnected': {
-        const failure = bluetoothFailure ?? FAILURE_MESSAGES[connection.reason];
+        const failure = getFailureMessage(connection.reason, bluetoothStatus);
         return {
           label: 'Disconnected',
           icon: 'bluetooth-off',

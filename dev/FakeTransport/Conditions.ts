@@ -23,7 +23,7 @@ export const NORMAL_CONDITIONS: Conditions = {
   hasPeriodicOpenFault: false,
 };
 
-export const DEMO_CONDITIONS: Conditions = { ...NORMAL_CONDITIONS, hasPeriodicOpenFault: true };
+const DEMO_CONDITIONS: Conditions = { ...NORMAL_CONDITIONS, hasPeriodicOpenFault: true };
 
 export const SCENARIO_CONDITIONS: Record<DemoScenario, Conditions> = {
   normal: DEMO_CONDITIONS,

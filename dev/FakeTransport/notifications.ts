@@ -3,7 +3,7 @@ import { TransportError, type Unsubscribe } from '../../App/Services/MonitorTran
 import { OPERATION_LATENCY_MS } from './latencies';
 import type { SimulatedMonitor } from './SimulatedMonitor';
 
-export const DEFAULT_MTU_PAYLOAD_BYTE_COUNT = 20;
+const DEFAULT_MTU_PAYLOAD_BYTE_COUNT = 20;
 
 /**
  * Sends one frame on subscription, then one at each multiple of the notification interval on the

@@ -14,24 +14,31 @@ import type { AlertLog } from '../../Models/AlertLog';
 import type { NamesConfig } from '../../Models/DeviceConfig';
 import { useStyles } from './AlertsScreenStyle';
 
+function describeEnding(alert: AlertEvent): string {
+  const clearedAt = alert.clearedAt ?? alert.firstSeen;
+  if (alert.wasClearedInOutage) {
+    return `cleared by ${formatClockTime(clearedAt)}`;
+  }
+  const duration = formatElapsedTime(clearedAt - alert.firstSeen);
+  return alert.wasChannelDisabled ? `channel disabled after ${duration}` : `lasted ${duration}`;
+}
+
 interface ClearedAlertRowProps {
   alert: AlertEvent;
   names: NamesConfig;
 }
 
 const ClearedAlertRow = memo(function ClearedAlertRowView({
-  alert: { cause, firstSeen, clearedAt, wasChannelDisabled },
+  alert,
   names,
 }: ClearedAlertRowProps): ReactElement {
-  const { source, type } = describeAlert(cause, names);
-  const duration = formatElapsedTime((clearedAt ?? firstSeen) - firstSeen);
-  const ending = wasChannelDisabled ? `channel disabled after ${duration}` : `lasted ${duration}`;
-  const icon = wasChannelDisabled ? 'minus-circle-outline' : 'check-circle-outline';
+  const { source, type } = describeAlert(alert.cause, names);
+  const icon = alert.wasChannelDisabled ? 'minus-circle-outline' : 'check-circle-outline';
   return (
     <ListRow
       leading={<Icon name={icon} color="textSecondary" />}
       title={type}
-      subtitle={`${source} · ${formatClockTime(firstSeen)} · ${ending}`}
+      subtitle={`${source} · ${formatClockTime(alert.firstSeen)} · ${describeEnding(alert)}`}
     />
   );
 });

@@ -96,3 +96,13 @@ test('the history says when disabling the channel ended an alert', async () => {
   await advanceTime(2_000);
   expect(screen.getByText(/^Ch 1 · .* · channel disabled after/)).toBeVisible();
 });
+
+test('the history gives no duration for an alert that ended during an outage', async () => {
+  const { monitor } = await renderAlerts({ channelFaults: { 1: 'open' } });
+  await runAction(() => monitor.powerOff());
+  monitor.setChannelFault(1, 'none');
+  await advanceTime(12_000);
+  monitor.powerOn();
+  await advanceTime(10_000);
+  expect(screen.getByText(/^Ch 1 · .* · cleared by 14:05:\d\d$/)).toBeVisible();
+});

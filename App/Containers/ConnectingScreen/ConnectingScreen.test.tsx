@@ -5,6 +5,7 @@ import {
   pressButton,
   pressHardwareBack,
   renderApp,
+  runAction,
   scanAndConnect,
 } from '../../../dev/testing';
 
@@ -69,4 +70,14 @@ test('a lost bond offers the Bluetooth settings', async () => {
   await scanAndConnect();
   await pressButton('Open settings');
   expect(fakes.bluetoothAccess.openedSettingsPages).toEqual(['bluetooth']);
+});
+
+test('"Bluetooth is off" is withdrawn once it is on', async () => {
+  const app = await renderApp();
+  await scanAndConnect();
+  const { fakes } = await app.restart();
+  await runAction(() => fakes.bluetoothAccess.setAdapterState('off'));
+  await pressButton(/^SIM8-20417/);
+  await runAction(() => fakes.bluetoothAccess.setAdapterState('on'));
+  expect(screen.getByText('Bluetooth is available again')).toBeVisible();
 });

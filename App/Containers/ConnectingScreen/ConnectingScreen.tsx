@@ -8,9 +8,10 @@ import { EmptyState } from '../../Components/EmptyState';
 import { FailureNotice } from '../../Components/FailureNotice';
 import { ScreenContent } from '../../Components/ScreenContent';
 import { ScreenFooter } from '../../Components/ScreenFooter';
-import { FAILURE_MESSAGES } from '../../Models/failureMessages';
+import { getFailureMessage } from '../../Models/failureMessages';
 import type { StackScreenProps } from '../../Navigation/routes';
 import { useServices } from '../../Services/ServicesContext';
+import { selectBluetoothStatus } from '../../Stores/Bluetooth/selectors';
 import {
   selectConnectionState,
   selectDisplayName,
@@ -30,6 +31,7 @@ export function ConnectingScreen({ navigation }: StackScreenProps<'Connecting'>)
   const displayName = useAppSelector(selectDisplayName);
   const hasSession = useAppSelector(selectHasSession);
   const isDemo = useAppSelector(selectIsDemo);
+  const bluetoothStatus = useAppSelector(selectBluetoothStatus);
   const hasFailed = connection.status === 'failed';
 
   useEffect(() => {
@@ -61,7 +63,7 @@ export function ConnectingScreen({ navigation }: StackScreenProps<'Connecting'>)
           <View style={isLandscape && styles.column}>
             {hasFailed ? (
               <FailureNotice
-                failure={FAILURE_MESSAGES[connection.reason]}
+                failure={getFailureMessage(connection.reason, bluetoothStatus)}
                 onOpenSettings={page => bluetooth.openSystemSettings(page)}
               />
             ) : (

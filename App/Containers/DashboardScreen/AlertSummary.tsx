@@ -27,7 +27,7 @@ interface Summary {
   tone?: Tone;
 }
 
-const STALE_LOOK = {
+const STALE_STYLE = {
   icon: 'clock-outline',
   iconColor: 'textSecondary',
   textColor: 'textSecondary',
@@ -43,8 +43,8 @@ function summarizeAlerts(
   if (staleFrameTime !== null) {
     const suffix = `as of ${formatClockTime(staleFrameTime)}`;
     return cause
-      ? { ...STALE_LOOK, text: `${describeAlert(cause, names).summary} ${suffix}`, count }
-      : { ...STALE_LOOK, text: `No alerts ${suffix}` };
+      ? { ...STALE_STYLE, text: `${describeAlert(cause, names).summary} ${suffix}`, count }
+      : { ...STALE_STYLE, text: `No alerts ${suffix}` };
   }
   if (!cause) {
     return { text: 'No alerts', icon: 'check-circle', iconColor: 'success', textColor: 'text' };
@@ -64,7 +64,7 @@ export function AlertSummary({ onPress }: { onPress: () => void }): ReactElement
   const staleFrameTime = useFocusedSelector(selectStaleFrameTime);
   const { text, count, icon, iconColor, textColor, tone }: Summary = hasFrame
     ? summarizeAlerts(active, names, staleFrameTime)
-    : { ...STALE_LOOK, text: 'Waiting for the first reading' };
+    : { ...STALE_STYLE, text: 'Waiting for the first reading' };
 
   return (
     <Touchable

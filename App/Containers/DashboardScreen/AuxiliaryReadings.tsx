@@ -12,13 +12,13 @@ import { useAppSelector, useFocusedSelector } from '../../Stores/hooks';
 import { selectIsStale, selectLatestFrame } from '../../Stores/Live/selectors';
 import { useStyles } from './DashboardScreenStyle';
 
-interface LabelledReadingProps {
+interface LabeledReadingProps {
   label: string;
   unitSymbol: string;
   formatValue: (frame: LiveFrame) => string | null;
 }
 
-function LabelledReading({ label, unitSymbol, formatValue }: LabelledReadingProps): ReactElement {
+function LabeledReading({ label, unitSymbol, formatValue }: LabeledReadingProps): ReactElement {
   const styles = useStyles();
   const isStale = useFocusedSelector(selectIsStale);
   const value = useFocusedSelector(state => {
@@ -46,17 +46,17 @@ export function AuxiliaryReadings(): ReactElement {
   const unit = useAppSelector(selectTempUnit);
   return (
     <Card style={styles.auxiliaryCard}>
-      <LabelledReading
+      <LabeledReading
         label="Fan current"
         unitSymbol="A"
         formatValue={frame => formatDecimal(frame.fanCurrentA, 1)}
       />
-      <LabelledReading
+      <LabeledReading
         label="Heater current"
         unitSymbol="A"
         formatValue={frame => formatDecimal(frame.heaterCurrentA, 1)}
       />
-      <LabelledReading
+      <LabeledReading
         label="Board"
         unitSymbol={UNIT_SYMBOLS[unit]}
         formatValue={({ boardTempC }) =>

@@ -17,7 +17,11 @@ const RESULT_TOASTS: Record<PeakResetResult, Toast> = {
     title: 'The peaks may have been reset',
     message: 'The monitor did not confirm it. Check them after reconnecting.',
   },
-  rejected: { tone: 'critical', title: 'The monitor did not reset its peaks' },
+  rejected: {
+    tone: 'critical',
+    title: 'The monitor did not reset its peaks',
+    message: 'It may need pairing. Try again, and accept if your phone asks to pair.',
+  },
   notSent: {
     tone: 'warning',
     title: 'Peaks not reset',

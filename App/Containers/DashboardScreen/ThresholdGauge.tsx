@@ -21,18 +21,18 @@ const TICK_HEIGHT = 16;
 
 interface Marker {
   label: string;
-  setPointC: number;
+  setpointC: number;
   color: ColorName;
 }
 
 /** Sorted, because a monitor can hold set points in an order that the app would reject. */
 function listMarkers({ fanOnC, alarmC, tripC }: ThresholdsConfig): Marker[] {
   const markers: Marker[] = [
-    { label: 'Fan', setPointC: fanOnC, color: 'outline' },
-    { label: 'Alarm', setPointC: alarmC, color: 'warning' },
-    { label: 'Trip', setPointC: tripC, color: 'critical' },
+    { label: 'Fan', setpointC: fanOnC, color: 'outline' },
+    { label: 'Alarm', setpointC: alarmC, color: 'warning' },
+    { label: 'Trip', setpointC: tripC, color: 'critical' },
   ];
-  return markers.sort((first, second) => first.setPointC - second.setPointC);
+  return markers.sort((first, second) => first.setpointC - second.setpointC);
 }
 
 interface ThresholdGaugeProps {
@@ -54,8 +54,8 @@ export function ThresholdGauge({
   const { colors } = useTheme();
   const fill = useFillTransition(colors[color]);
   const markers = listMarkers(thresholds);
-  const setPointsC = markers.map(marker => marker.setPointC);
-  const fillPercent = tempC === null ? 0 : getGaugePercent(tempC, setPointsC);
+  const setpointsC = markers.map(marker => marker.setpointC);
+  const fillPercent = tempC === null ? 0 : getGaugePercent(tempC, setpointsC);
   return (
     <View>
       <View style={styles.track}>
@@ -73,7 +73,7 @@ export function ThresholdGauge({
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.markerLabel}
             >
-              {`${marker.label} ${formatSetting(marker.setPointC, unit)}`}
+              {`${marker.label} ${formatSetting(marker.setpointC, unit)}`}
             </AppText>
           </View>
         ))}

@@ -1,13 +1,13 @@
 import { getGaugePercent, MARKER_PERCENTS } from './gaugeScale';
 
-const SET_POINTS_C = [70, 95, 110];
+const SETPOINTS_C = [70, 95, 110];
 
 test('each set point is at its marker', () => {
-  expect(SET_POINTS_C.map(tempC => getGaugePercent(tempC, SET_POINTS_C))).toEqual(MARKER_PERCENTS);
+  expect(SETPOINTS_C.map(tempC => getGaugePercent(tempC, SETPOINTS_C))).toEqual(MARKER_PERCENTS);
 });
 
 test('temperatures beyond the scale are at its ends', () => {
-  expect([-40, 250].map(tempC => getGaugePercent(tempC, SET_POINTS_C))).toEqual([0, 100]);
+  expect([-40, 250].map(tempC => getGaugePercent(tempC, SETPOINTS_C))).toEqual([0, 100]);
 });
 
 test('a temperature at two equal set points passes both markers', () => {

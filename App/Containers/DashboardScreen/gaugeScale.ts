@@ -4,12 +4,12 @@ export const MARKER_PERCENTS = [31, 58, 85];
 const RANGE_BELOW_LOWEST_C = 50;
 const RANGE_ABOVE_HIGHEST_C = 20;
 
-/** Maps `tempC` to 0–100, linearly between the three ascending `setPointsC`. */
-export function getGaugePercent(tempC: number, setPointsC: number[]): number {
+/** Maps `tempC` to 0–100, linearly between the three ascending `setpointsC`. */
+export function getGaugePercent(tempC: number, setpointsC: number[]): number {
   const stopsC = [
-    setPointsC[0] - RANGE_BELOW_LOWEST_C,
-    ...setPointsC,
-    setPointsC[2] + RANGE_ABOVE_HIGHEST_C,
+    setpointsC[0] - RANGE_BELOW_LOWEST_C,
+    ...setpointsC,
+    setpointsC[2] + RANGE_ABOVE_HIGHEST_C,
   ];
   const stopPercents = [0, ...MARKER_PERCENTS, 100];
   const upperIndex = stopsC.findIndex(stopC => tempC < stopC);

@@ -92,6 +92,13 @@ describe('scanning', () => {
     ]);
   });
 
+  test('a row loses its signal strength a minute after the scan', async () => {
+    await renderApp();
+    await pressButton('Scan');
+    await advanceTime(70_000);
+    expect(screen.getByRole('button', { name: 'SIM8-20417, C4:7F:51:0A:20:41' })).toBeVisible();
+  });
+
   test.each([
     ['scanThrottled', 'Too many scans'],
     ['locationOff', 'Location is off'],
@@ -170,6 +177,24 @@ describe('returning from the connected screens', () => {
     await openTab('Device Info');
     await pressButton('Disconnect');
     expect(screen.getByText('Last connected a few seconds ago')).toBeVisible();
+  });
+
+  test('the last connection counts from the end of the link', async () => {
+    await renderApp();
+    await scanAndConnect();
+    await openTab('Device Info');
+    await advanceTime(600_000);
+    await pressButton('Disconnect');
+    expect(screen.getByText('Last connected a few seconds ago')).toBeVisible();
+  });
+
+  test('a scan does not report the connected monitor as missing', async () => {
+    await renderApp();
+    await scanAndConnect();
+    await pressButton('Back');
+    await pressButton('Scan');
+    await advanceTime(10_000);
+    expect(screen.getByText('No new monitors')).toBeVisible();
   });
 
   test('another monitor replaces the session', async () => {

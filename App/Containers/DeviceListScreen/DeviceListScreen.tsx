@@ -19,10 +19,12 @@ import type { Monitor } from './DeviceRow';
 import { NearbySection } from './NearbySection';
 import { RememberedSection } from './RememberedSection';
 import { ScanButton } from './ScanButton';
+import { useSignalExpiry } from './useSignalExpiry';
 
 type Destination = Monitor | 'demo';
 
 export function DeviceListScreen({ navigation }: StackScreenProps<'DeviceList'>): ReactElement {
+  useSignalExpiry();
   const { session } = useServices();
   const store = useAppStore();
   const [destination, setDestination] = useState<Destination>('demo');

@@ -5,6 +5,7 @@ import { RowGroup } from '../../Components/RowGroup';
 import { SectionTitle } from '../../Components/SectionTitle';
 import { BLUETOOTH_STATUS_MESSAGES } from '../../Models/failureMessages';
 import { selectBluetoothStatus } from '../../Stores/Bluetooth/selectors';
+import { selectIsConnected } from '../../Stores/Connection/selectors';
 import { useAppSelector } from '../../Stores/hooks';
 import { selectKnownDevices } from '../../Stores/KnownDevices/selectors';
 import { selectScannedDevices, selectScanProgress } from '../../Stores/Scan/selectors';
@@ -18,6 +19,7 @@ export function NearbySection({ onOpen }: { onOpen: OpenMonitor }): ReactElement
   const areKnownDevicesLoading = useAppSelector(selectAreKnownDevicesLoading);
   const scanStatus = useAppSelector(selectScanProgress).status;
   const bluetoothStatus = useAppSelector(selectBluetoothStatus);
+  const isConnected = useAppSelector(selectIsConnected);
   const newDevices = scannedDevices.filter(
     ({ id }) => !knownDevices.some(known => known.id === id),
   );
@@ -56,7 +58,8 @@ export function NearbySection({ onOpen }: { onOpen: OpenMonitor }): ReactElement
         />
       );
     case 'completed':
-      return scannedDevices.length > 0 ? (
+      // A connected monitor does not advertise.
+      return scannedDevices.length > 0 || isConnected ? (
         <EmptyState
           icon="access-point-check"
           title="No new monitors"

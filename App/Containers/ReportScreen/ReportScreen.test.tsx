@@ -228,3 +228,10 @@ describe('the shared report', () => {
     expect(app.fakes.pdfWriter.sharedFiles[0].fileName).toMatch(/^Demo_/);
   });
 });
+
+it('flags a report of a monitor that never sent a frame', async () => {
+  const app = await renderConnectedApp({ monitors: [{ flags: { hasStalledFrames: true } }] });
+  await openReport();
+
+  expect(getVisibleText(await shareReport(app))).toContain('The monitor sent no live data');
+});

@@ -26,6 +26,12 @@ function renderAlertStatus(alert: AlertEvent, { createdAt, isFrameStale }: Repor
       isFrameStale ? 'Active at the last reading' : 'Active',
     );
   }
+  if (alert.wasClearedInOutage) {
+    return [
+      `Cleared by ${formatEventTime(alert.clearedAt, createdAt)} `,
+      renderSecondary('while no data arrived'),
+    ];
+  }
   const ending = alert.wasChannelDisabled ? 'Channel disabled' : 'Cleared';
   return [
     `${ending} ${formatEventTime(alert.clearedAt, createdAt)} `,
@@ -46,7 +52,8 @@ function renderAlertRow(alert: AlertEvent, report: ReportData): Markup {
 export function renderAlerts(report: ReportData): Markup {
   const { active, history, raisedCount } = report.alertLog;
   if (raisedCount === 0) {
-    return renderSection({ title: 'Alerts', subtitle: 'None seen while connected.' }, null);
+    const subtitle = report.frame ? 'None seen while connected.' : 'Not known.';
+    return renderSection({ title: 'Alerts', subtitle }, null);
   }
   const alerts = [...active, ...history];
   const omittedCount = raisedCount - alerts.length;

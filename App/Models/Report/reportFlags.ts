@@ -22,6 +22,13 @@ export function listReportFlags(report: ReportData): ReportFlag[] {
       message: 'Every value is simulated. This is not the record of a real monitor.',
     });
   }
+  if (!frame) {
+    flags.push({
+      tone: 'warning',
+      title: 'No readings',
+      message: 'The monitor sent no live data, so its readings, relays and alerts are not known.',
+    });
+  }
   if (frame && report.isFrameStale) {
     flags.push({
       tone: 'warning',

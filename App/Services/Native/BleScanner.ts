@@ -1,15 +1,14 @@
 import noop from 'lodash/noop';
 import { ScanMode, type BleManager, type Device, type ScanOptions } from 'react-native-ble-plx';
 
-import type { Advertisement } from '../../Models/Bluetooth';
+import { SCAN_THROTTLE_WINDOW_MS, type Advertisement } from '../../Models/Bluetooth';
 import { SERVICE_UUID } from '../../Protocol/uuids';
 import { toTransportError } from './BleErrorMapping';
 import { readSignalStrength } from './BleValues';
 
 const SCAN_OPTIONS: ScanOptions = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
 
-/** Android fails the sixth scan that starts within 30 s. */
-const THROTTLE_WINDOW_MS = 30_000;
+/** Android fails the sixth scan that starts within `SCAN_THROTTLE_WINDOW_MS`. */
 const THROTTLE_SCAN_COUNT = 5;
 
 const RECOVERY_SCAN_DURATION_MS = 2_000;
@@ -90,7 +89,7 @@ export class BleScanner {
   }
 
   private getRecentStartTimes(): number[] {
-    return this.startTimes.filter(time => isRecent(time, THROTTLE_WINDOW_MS));
+    return this.startTimes.filter(time => isRecent(time, SCAN_THROTTLE_WINDOW_MS));
   }
 }
 

@@ -127,11 +127,11 @@ describe.each(['android', 'ios'] as const)('ShareSheet on %s', platform => {
       expect(shareModule.open).toHaveBeenCalledTimes(1);
     });
 
-    it('opens no second sheet while one is open', async () => {
+    it('rejects another file while a sheet is open', async () => {
       shareModule.open.mockImplementationOnce(createPendingPromise);
       shareSheet.shareTextFile(CSV_FILE);
       await jest.advanceTimersByTimeAsync(1_000);
-      shareSheet.sharePdf(REPORT);
+      await expect(shareSheet.sharePdf(REPORT)).rejects.toThrow('while sharing');
       await jest.advanceTimersByTimeAsync(10_000);
       expect(shareModule.open).toHaveBeenCalledTimes(1);
     });

@@ -19,9 +19,9 @@ interface ExportFile {
   writeContent(filePath: string): Promise<void>;
 }
 
-/** Shares one file at a time: a call made during another returns that call's promise. */
+/** Shares one file at a time. A repeated call joins the pending one; another file is rejected. */
 export class ShareSheet implements FileSharer, PdfWriter {
-  private pendingShare: Promise<void> | null = null;
+  private pendingShare: { fileName: string; promise: Promise<void> } | null = null;
 
   shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
     return this.shareUnlessPending({
@@ -39,11 +39,17 @@ export class ShareSheet implements FileSharer, PdfWriter {
     });
   }
 
-  private shareUnlessPending(file: ExportFile): Promise<void> {
-    this.pendingShare ??= shareFile(file).finally(() => {
-      this.pendingShare = null;
-    });
-    return this.pendingShare;
+  private async shareUnlessPending(file: ExportFile): Promise<void> {
+    if (this.pendingShare && this.pendingShare.fileName !== file.fileName) {
+      throw new Error(`Cannot share ${file.fileName} while sharing ${this.pendingShare.fileName}.`);
+    }
+    this.pendingShare ??= {
+      fileName: file.fileName,
+      promise: shareFile(file).finally(() => {
+        this.pendingShare = null;
+      }),
+    };
+    return this.pendingShare.promise;
   }
 }
 

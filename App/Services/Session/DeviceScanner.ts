@@ -1,6 +1,10 @@
 import isEqual from 'lodash/isEqual';
 
-import { SCAN_DURATION_MS, type NearbyDevice } from '../../Models/Bluetooth';
+import {
+  SCAN_DURATION_MS,
+  SCAN_THROTTLE_WINDOW_MS,
+  type NearbyDevice,
+} from '../../Models/Bluetooth';
 import type { AppStore } from '../../Stores/createAppStore';
 import { selectScannedDevices, selectScanProgress } from '../../Stores/Scan/selectors';
 import {
@@ -19,8 +23,6 @@ import { ScanResults } from './ScanResults';
 const UPDATE_INTERVAL_MS = 500;
 /** Rows are sorted every 2 s, so that a row does not move under a finger. */
 const UPDATES_PER_SORT = 4;
-/** Android allows five scan starts in this time. */
-const THROTTLE_WINDOW_MS = 30_000;
 
 /** Runs one scan at a time and keeps its progress and results in the store. */
 export class DeviceScanner {
@@ -108,7 +110,7 @@ export class DeviceScanner {
     this.results = null;
     clearInterval(this.updateTimer);
     if (progress.status === 'failed' && progress.errorCode === 'scanThrottled') {
-      this.throttleTimer = setTimeout(() => this.clearError(), THROTTLE_WINDOW_MS);
+      this.throttleTimer = setTimeout(() => this.clearError(), SCAN_THROTTLE_WINDOW_MS);
     }
     this.store.dispatch(scanEnded(progress));
   }

@@ -30,6 +30,7 @@ import { MonitorCommands, type WriteOutcome } from './MonitorCommands';
 import { MonitorLink } from './MonitorLink';
 import { publishMonitor } from './publishMonitor';
 import { SessionClock } from './SessionClock';
+import { watchLinkEnd } from './watchLinkEnd';
 import { watchRssi } from './watchRssi';
 
 export type { WriteOutcome };
@@ -80,6 +81,7 @@ export class MonitorSession {
     services.appLifecycle.addStateListener(state =>
       state === 'background' ? this.handleBackground() : this.handleForeground(),
     );
+    watchLinkEnd(store, () => this.getTime());
   }
 
   // The user's connection commands. They never throw: results arrive in the store.

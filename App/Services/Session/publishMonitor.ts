@@ -1,4 +1,5 @@
 import type { ConnectionTarget } from '../../Models/Connection';
+import { selectHasEndSessionWarning } from '../../Stores/ChangeLog/selectors';
 import { selectDeviceInfo, selectHasSession } from '../../Stores/Connection/selectors';
 import type { AppStore } from '../../Stores/createAppStore';
 import { deviceRemembered } from '../../Stores/KnownDevices/slice';
@@ -35,13 +36,15 @@ export function publishMonitor(
     store.dispatch(sessionResumed({ info, config, ts }));
     return;
   }
+  const hadUnfinishedWork = selectHasEndSessionWarning(state);
   store.dispatch(sessionStarted({ target, info, config, ts }));
   if (previousSerial !== null) {
+    const reminder = hadUnfinishedWork ? ` Check the settings of ${previousSerial} again.` : '';
     store.dispatch(
       toastRequested({
         tone: 'warning',
         title: 'Connected to a different monitor',
-        message: `Its serial number is ${info.serial}, not ${previousSerial}. Earlier readings and unsaved changes were cleared.`,
+        message: `Its serial number is ${info.serial}, not ${previousSerial}. Earlier readings and unsaved changes were cleared.${reminder}`,
       }),
     );
   }

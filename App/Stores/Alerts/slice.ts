@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
 
 import { EMPTY_ALERT_LOG, updateAlertLog, type AlertLog } from '../../Models/AlertLog';
+import { STALE_TIMEOUT_MS } from '../../Models/LiveFrame';
 import {
   frameReceived,
   isSessionBoundary,
@@ -13,9 +14,10 @@ interface AlertsState {
   log: AlertLog;
   /** The monitor's setting, tracked here because a reducer cannot read another slice. */
   channelsEnabled: boolean[];
+  lastFrameTs: number;
 }
 
-const initialState: AlertsState = { log: EMPTY_ALERT_LOG, channelsEnabled: [] };
+const initialState: AlertsState = { log: EMPTY_ALERT_LOG, channelsEnabled: [], lastFrameTs: 0 };
 
 const slice = createSlice({
   name: 'alerts',
@@ -24,8 +26,10 @@ const slice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(frameReceived, (state, { payload: frame }) => {
-        const { log, channelsEnabled } = original(state)!;
-        state.log = updateAlertLog(log, frame, channelsEnabled);
+        const { log, channelsEnabled, lastFrameTs } = original(state)!;
+        const isAfterOutage = frame.ts - lastFrameTs > STALE_TIMEOUT_MS;
+        state.log = updateAlertLog(log, frame, channelsEnabled, isAfterOutage);
+        state.lastFrameTs = frame.ts;
       })
       .addCase(sectionRead, (state, { payload }) => {
         if (payload.section === 'thermocouples') {

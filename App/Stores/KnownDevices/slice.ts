@@ -41,6 +41,15 @@ const slice = createSlice({
         ...state.devices.filter(device => device !== previous),
       ];
     },
+    deviceLinkEnded(
+      state,
+      { payload }: PayloadAction<Pick<KnownDevice, 'id' | 'lastConnectedAt'>>,
+    ) {
+      const device = state.devices.find(({ id }) => id === payload.id);
+      if (device) {
+        device.lastConnectedAt = payload.lastConnectedAt;
+      }
+    },
     /** A blank `displayName` restores the advertised name. */
     deviceRenamed(state, { payload }: PayloadAction<{ id: string; displayName: string }>) {
       const device = state.devices.find(({ id }) => id === payload.id);
@@ -54,5 +63,5 @@ const slice = createSlice({
   },
 });
 
-export const { deviceRemembered, deviceRenamed, deviceForgotten } = slice.actions;
+export const { deviceRemembered, deviceLinkEnded, deviceRenamed, deviceForgotten } = slice.actions;
 export const knownDevicesReducer = slice.reducer;

@@ -36,10 +36,14 @@ const slice = createSlice({
     scanEnded(state, action: PayloadAction<ScanProgress>) {
       state.progress = action.payload;
     },
+    scanSignalsExpired(state) {
+      state.devices.forEach(device => (device.rssi = null));
+    },
     scanErrorCleared: clearScanError,
   },
   extraReducers: builder => builder.addCase(bluetoothStatusChanged, clearScanError),
 });
 
-export const { scanStarted, scanResultsChanged, scanEnded, scanErrorCleared } = slice.actions;
+export const { scanStarted, scanResultsChanged, scanEnded, scanSignalsExpired, scanErrorCleared } =
+  slice.actions;
 export const scanReducer = slice.reducer;

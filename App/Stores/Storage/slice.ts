@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The names of the persisted slices. */
-export const STORED_DATA_KEYS = ['knownDevices', 'appSettings'] as const;
-export type StoredDataKey = (typeof STORED_DATA_KEYS)[number];
+export type StoredDataKey = 'knownDevices' | 'appSettings';
 
 export interface StorageProblem {
   key: StoredDataKey;
@@ -15,7 +14,7 @@ interface StorageState {
   problems: StorageProblem[];
 }
 
-const initialState: StorageState = { loadingKeys: [...STORED_DATA_KEYS], problems: [] };
+const initialState: StorageState = { loadingKeys: ['knownDevices', 'appSettings'], problems: [] };
 
 const slice = createSlice({
   name: 'storage',

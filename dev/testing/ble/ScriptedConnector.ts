@@ -5,7 +5,7 @@ import { createNativeDevice, createNativeError, emitEvent } from './nativeModule
 import type { ScriptedPhone } from './ScriptedPhone';
 
 /** How long Android keeps closing a link after its cancel has resolved. */
-export const ANDROID_TEARDOWN_MS = 50;
+const ANDROID_TEARDOWN_MS = 50;
 
 const UNSEEN_DEVICE_FAILURE_MS = 300;
 const GATT_ERROR_133 = { androidErrorCode: 133 };

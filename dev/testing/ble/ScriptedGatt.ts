@@ -23,7 +23,7 @@ const ATT_ERROR_CODES = { authenticationRequired: 5, writeRejected: 13 };
 const SUPERVISION_TIMEOUT = { attErrorCode: 8 };
 
 /** Values can still arrive for this long after a subscription is cancelled. */
-export const CANCEL_LATENCY_MS = 10;
+const CANCEL_LATENCY_MS = 10;
 
 interface NativeSubscription {
   isCancelled: boolean;

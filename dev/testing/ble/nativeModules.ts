@@ -1,7 +1,7 @@
 // The libraries look up their native modules on import, so import this module before them.
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-export const BLE_EVENTS = {
+const BLE_EVENTS = {
   ScanEvent: 'ScanEvent',
   ReadEvent: 'ReadEvent',
   StateChangeEvent: 'StateChangeEvent',
