@@ -30,6 +30,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       timeout: 600_000,
+      fullyParallel: true,
       use: { deviceScaleFactor: 2 },
     },
   ],

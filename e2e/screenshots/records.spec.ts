@@ -109,6 +109,24 @@ test.describe('with a monitor', () => {
     await app.pressButton('Disconnect');
     await captureScreen('disconnect-unconfirmed');
   });
+
+  test('an unconfirmed Modbus save', async ({ app, captureScreen }) => {
+    await app.openTab('Configuration');
+    await app.pressButton(/^Modbus/);
+    await app.enterText('Modbus address', '17');
+    await app.evaluateFakes(({ monitors: [monitor] }) => {
+      monitor.failOperation({ operation: 'writeBlock', errorCode: 'disconnected' });
+      monitor.addDropListener(() => monitor.isPowered && monitor.powerOff());
+    });
+    await app.pressButton('Save Modbus');
+    await app.openTab('Device Info');
+    await app.pressButton('Discard');
+    await loadFile(app, VERSION_1_TEXT);
+    await captureScreen('settings-file-unconfirmed');
+    await app.pressButton('Cancel');
+    await app.pressButton('Disconnect');
+    await captureScreen('disconnect-unconfirmed-section');
+  });
 });
 
 test('Demo scenarios', async ({ app, page, captureScreen }) => {
