@@ -1,4 +1,10 @@
-import type { Download, FrameLocator, Locator, Page } from '@playwright/test';
+import {
+  expect,
+  type Download,
+  type FrameLocator,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 import type { FakeServices, FakeServicesOptions } from '../../dev/FakeServices';
@@ -10,6 +16,8 @@ import {
   SETTLE_DURATION_MS,
 } from '../../dev/testing/actionDurations';
 import { waitForLayout } from './waitForLayout';
+
+const FILE_READ_TIMEOUT_MS = 30_000;
 
 export type TabName = 'Dashboard' | 'Graphs' | 'Configuration' | 'Device Info';
 
@@ -114,10 +122,15 @@ export class AppDriver {
     return download;
   }
 
-  /** Answers the file chooser that `action` opens. */
+  /** Answers the file chooser that `action` opens, and waits for the sheet that shows the result. */
   async chooseFile(action: () => Promise<void>, name: string, text: string): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
     await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    // The browser reads the file in real time, which the paused clock does not control.
+    await expect(async () => {
+      await this.waitForReaction();
+      expect(await this.screen.getByRole('dialog').count()).toBe(1);
+    }).toPass({ timeout: FILE_READ_TIMEOUT_MS });
     await this.waitForReaction();
   }
 }
