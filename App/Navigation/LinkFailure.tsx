@@ -42,7 +42,7 @@ export function LinkFailure({ failure, canReconnect }: LinkFailureProps): ReactE
 
 const styles = StyleSheet.create({
   failure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexBasis: 200 },
+  texts: { flexGrow: 1, flexBasis: 160 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -20,6 +20,6 @@ if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   root.render(<Workbench />);
 } else {
   (window as PreviewWindow).setFontScale = setFontScale;
-  container.className = 'phone-screen';
+  document.body.className = 'phone-screen';
   root.render(<App {...createRuntime(createPreviewServices())} />);
 }

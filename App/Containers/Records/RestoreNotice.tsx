@@ -12,7 +12,7 @@ import { listRestoreOptions, type LoadOption } from '../../Models/Records/LoadOp
 import { selectTempUnit } from '../../Stores/AppSettings/selectors';
 import { selectConfigHistory, selectSessionStartTime } from '../../Stores/ChangeLog/selectors';
 import { useAppSelector } from '../../Stores/hooks';
-import { createThemedStyles, SPACING, type ColorName } from '../../Theme';
+import { createThemedStyles, SPACING, useIsNarrow, type ColorName } from '../../Theme';
 import { LoadSettingsSheet } from './LoadSettingsSheet';
 
 interface SummaryProps {
@@ -23,6 +23,7 @@ interface SummaryProps {
 
 function Summary({ title, detail, color = 'textSecondary' }: SummaryProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Icon name="history" color={color} />
@@ -30,7 +31,7 @@ function Summary({ title, detail, color = 'textSecondary' }: SummaryProps): Reac
         <AppText weight="medium" color={color}>
           {title}
         </AppText>
-        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+        <AppText variant="small" color="textSecondary" numberOfLines={isNarrow ? 2 : 1}>
           {detail}
         </AppText>
       </View>
