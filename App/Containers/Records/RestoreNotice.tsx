@@ -77,8 +77,8 @@ function RestoreButton({ asFound, foundTime, options }: RestoreButtonProps): Rea
 }
 
 /**
- * Shows how the monitor's settings differ from those found at connection. It has two lines in every
- * state, so the form below does not move when a save ends.
+ * Shows how the monitor's settings differ from those found at connection. Except in a narrow window it
+ * has two lines in every state, so the form below does not move when a save ends.
  */
 export function RestoreNotice(): ReactElement {
   const styles = useStyles();
