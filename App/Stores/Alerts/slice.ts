@@ -1,45 +1,27 @@
-import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { EMPTY_ALERT_LOG, updateAlertLog, type AlertLog } from '../../Models/AlertLog';
 import { STALE_TIMEOUT_MS } from '../../Models/LiveFrame';
-import {
-  frameReceived,
-  isSessionBoundary,
-  sectionRead,
-  sessionResumed,
-  sessionStarted,
-} from '../sessionActions';
+import { reduceChannelsEnabled } from '../reduceChannelsEnabled';
+import { frameReceived, isSessionBoundary } from '../sessionActions';
 
 interface AlertsState {
   log: AlertLog;
-  /** The monitor's setting, tracked here because a reducer cannot read another slice. */
   channelsEnabled: boolean[];
   lastFrameTs: number;
 }
 
 const initialState: AlertsState = { log: EMPTY_ALERT_LOG, channelsEnabled: [], lastFrameTs: 0 };
 
-const slice = createSlice({
-  name: 'alerts',
-  initialState,
-  reducers: {},
-  extraReducers: builder =>
-    builder
-      .addCase(frameReceived, (state, { payload: frame }) => {
-        const { log, channelsEnabled, lastFrameTs } = original(state)!;
-        const isAfterOutage = frame.ts - lastFrameTs > STALE_TIMEOUT_MS;
-        state.log = updateAlertLog(log, frame, channelsEnabled, isAfterOutage);
-        state.lastFrameTs = frame.ts;
-      })
-      .addCase(sectionRead, (state, { payload }) => {
-        if (payload.section === 'thermocouples') {
-          state.channelsEnabled = payload.value.channelsEnabled;
-        }
-      })
-      .addMatcher(isSessionBoundary, () => initialState)
-      .addMatcher(isAnyOf(sessionStarted, sessionResumed), (state, { payload }) => {
-        state.channelsEnabled = payload.config.thermocouples.channelsEnabled;
-      }),
-});
-
-export const alertsReducer = slice.reducer;
+/** A plain reducer: `updateAlertLog` is immutable already, and compares alerts by identity. */
+export function alertsReducer(state = initialState, action: UnknownAction): AlertsState {
+  if (frameReceived.match(action)) {
+    const frame = action.payload;
+    const isAfterOutage = frame.ts - state.lastFrameTs > STALE_TIMEOUT_MS;
+    const log = updateAlertLog(state.log, frame, state.channelsEnabled, isAfterOutage);
+    return { ...state, log, lastFrameTs: frame.ts };
+  }
+  const base = isSessionBoundary(action) ? initialState : state;
+  const channelsEnabled = reduceChannelsEnabled(base.channelsEnabled, action);
+  return channelsEnabled === base.channelsEnabled ? base : { ...base, channelsEnabled };
+}

@@ -6,18 +6,13 @@ import {
   EMPTY_SAMPLE_BUFFER,
   type SampleBuffer,
 } from '../../Models/Samples/SampleBuffer';
-import {
-  frameReceived,
-  sectionRead,
-  sessionEnded,
-  sessionResumed,
-  sessionStarted,
-} from '../sessionActions';
+import { reduceChannelsEnabled } from '../reduceChannelsEnabled';
+import { frameReceived, isSessionBoundary } from '../sessionActions';
 
 interface SamplesState {
   buffer: SampleBuffer;
   /** The monitor's current setting, which each new sample records. */
-  channelsEnabled: readonly boolean[];
+  channelsEnabled: boolean[];
 }
 
 const initialState: SamplesState = { buffer: EMPTY_SAMPLE_BUFFER, channelsEnabled: [] };
@@ -28,15 +23,7 @@ export function samplesReducer(state = initialState, action: UnknownAction): Sam
     const sample = createSample(action.payload, state.channelsEnabled);
     return { ...state, buffer: appendSample(state.buffer, sample) };
   }
-  if (sectionRead.match(action) && action.payload.section === 'thermocouples') {
-    return { ...state, channelsEnabled: action.payload.value.channelsEnabled };
-  }
-  if (sessionResumed.match(action)) {
-    return { ...state, channelsEnabled: action.payload.config.thermocouples.channelsEnabled };
-  }
-  if (sessionStarted.match(action)) {
-    const { channelsEnabled } = action.payload.config.thermocouples;
-    return { ...initialState, channelsEnabled };
-  }
-  return sessionEnded.match(action) ? initialState : state;
+  const base = isSessionBoundary(action) ? initialState : state;
+  const channelsEnabled = reduceChannelsEnabled(base.channelsEnabled, action);
+  return channelsEnabled === base.channelsEnabled ? base : { ...base, channelsEnabled };
 }
