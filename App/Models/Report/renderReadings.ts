@@ -1,4 +1,5 @@
-import { formatDecimal, NO_VALUE } from '../../Helpers/formatDecimal';
+import { formatCurrent } from '../../Helpers/formatCurrent';
+import { NO_VALUE } from '../../Helpers/formatDecimal';
 import { LIGHT_THEME } from '../../Theme/palette';
 import {
   CHANNEL_FAULT_LABELS,
@@ -79,8 +80,8 @@ function renderFrame(frame: LiveFrame, report: ReportData): Markup[] {
     renderColumns(channelTable, relayTable),
     renderFacts([
       [
-        { label: 'Fan current', value: `${formatDecimal(frame.fanCurrentA, 1)} A` },
-        { label: 'Heater current', value: `${formatDecimal(frame.heaterCurrentA, 1)} A` },
+        { label: 'Fan current', value: formatCurrent(frame.fanCurrentA) },
+        { label: 'Heater current', value: formatCurrent(frame.heaterCurrentA) },
         {
           label: 'Board temperature',
           value: formatOptionalTemperature(frame.boardTempC, report.tempUnit),

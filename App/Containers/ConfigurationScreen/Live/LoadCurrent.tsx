@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../../Helpers/formatCount';
-import { formatDecimal } from '../../../Helpers/formatDecimal';
+import { formatCurrent } from '../../../Helpers/formatCurrent';
 import type { LiveFrame } from '../../../Models/LiveFrame';
 import { LivePanel } from './LivePanel';
 import { useCurrentFrame } from './useCurrentFrame';
@@ -26,7 +26,7 @@ export function LoadCurrent({ load }: { load: Load }): ReactElement {
   return (
     <LivePanel
       label={`Current now, ${describeLoadState(load, frame)}`}
-      value={`${formatDecimal(currentA, 1)} A`}
+      value={formatCurrent(currentA)}
     />
   );
 }
